@@ -8,6 +8,7 @@ import (
 	"net"
 	"os"
 	"strings"
+	"sync"
 	"testing"
 	"time"
 
@@ -39,6 +40,8 @@ type Server struct {
 	Gateway          *fake.Gateway
 	Registry         *fake.ChipRegistry
 	StorageDirectory string
+	// Stop shuts the server down as SIGTERM does, and returns once its connections are closed.
+	Stop func()
 
 	t *testing.T
 }
@@ -143,7 +146,7 @@ func createDatabase(t *testing.T, name string) (databaseURL string) {
 }
 
 func (s *Server) runApp(settings config.Config, dependencies service.Dependencies) {
-	ctx := s.t.Context()
+	ctx, cancel := context.WithCancel(s.t.Context())
 	application, err := app.New(ctx, settings, dependencies)
 	require.NoError(s.t, err)
 	require.NoError(s.t, application.Service.Store.Migrate(ctx))
@@ -152,9 +155,11 @@ func (s *Server) runApp(settings config.Config, dependencies service.Dependencie
 
 	runErrors := make(chan error, 1)
 	go func() { runErrors <- application.Run(ctx, listener) }()
-	s.t.Cleanup(func() {
+	s.Stop = sync.OnceFunc(func() {
+		cancel()
 		assert.NoError(s.t, <-runErrors)
 		assert.NoError(s.t, application.Close())
 	})
+	s.t.Cleanup(s.Stop)
 	s.App, s.URL = application, "http://"+listener.Addr().String()
 }
