@@ -1,0 +1,26 @@
+import { ApiClient } from '@/network/ApiClient';
+import type { Page } from '@/network/pages';
+
+import type { ResourceKey } from './queryKeys';
+
+export interface DataQuery<Data> {
+  key: ResourceKey;
+  fetchData: (api: ApiClient) => Promise<Data>;
+}
+
+export interface PagedQuery<Item> {
+  key: ResourceKey;
+  fetchPage: (api: ApiClient, cursor: string | undefined) => Promise<Page<Item>>;
+}
+
+export interface QueryState<Data> {
+  /** Undefined until there is data from the server or the cache. */
+  data: Data | undefined;
+  error: Error | null;
+  refetch: () => Promise<{ error: Error | null }>;
+}
+
+export interface PagedQueryState<Item> extends QueryState<Item[]> {
+  hasNextPage: boolean;
+  fetchNextPage: () => void;
+}
