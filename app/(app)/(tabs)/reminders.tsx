@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+import { RemindersScreen } from '@/components/reminders/RemindersScreen';
+
+export default function AllRemindersRoute(): ReactNode {
+  return <RemindersScreen />;
+}

@@ -1,0 +1,7 @@
+import type { Control } from 'react-hook-form';
+
+import type { PetFormValues } from '@/validation/petForms';
+
+export interface PetFieldProps {
+  control: Control<PetFormValues, unknown, unknown>;
+}

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+
+import { QueryContent } from '@/components/ui/QueryContent';
+import { hasErrorCode } from '@/domain/errors';
+import type { QueryState } from '@/query/queryTypes';
+
+import { Screen } from './Screen';
+
+interface RecordScreenProps<Data> {
+  /** Shown until the record has loaded. */
+  title: string;
+  query: QueryState<Data>;
+  /** Renders the whole screen, header included. */
+  children: (data: Data) => ReactNode;
+}
+
+export function RecordScreen<Data>({ title, query, children }: RecordScreenProps<Data>): ReactNode {
+  if (query.data !== undefined && !hasErrorCode(query.error, 'not_found'))
+    return children(query.data);
+  return (
+    <Screen title={title}>
+      <QueryContent query={query} skeletonHeights={[240, 72, 72]}>
+        {children}
+      </QueryContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Column, Row } from '@/components/ui/layout';
+import { RADII, SPACING } from '@/design/tokens';
+import { useColors } from '@/design/useColors';
+import { useLatestWeight } from '@/hooks/usePetSummaries';
+import { usePetRecords } from '@/hooks/useServerData';
+import { chipsQuery } from '@/services/chips';
+import { tagsQuery } from '@/services/tags';
+
+interface PetStatisticsProps {
+  petId: string;
+}
+
+export function PetStatistics({ petId }: PetStatisticsProps): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const activeTags = usePetRecords(tagsQuery, petId).data?.filter((tag) => tag.state === 'active');
+  const chips = usePetRecords(chipsQuery, petId).data;
+  const latestWeight = useLatestWeight(petId);
+  const statistics = [
+    {
+      label: t('tags.title'),
+      value: activeTags?.length ? t('tags.activeCount', { count: activeTags.length }) : undefined,
+    },
+    { label: t('chips.title'), value: chips?.length ? t('chips.registered') : undefined },
+    { label: t('weights.title'), value: latestWeight?.text },
+  ];
+
+  return (
+    <Row gap="none" style={[styles.strip, { backgroundColor: colors.background }]}>
+      {statistics.map(({ label, value }, index) => (
+        <Column
+          key={label}
+          gap="none"
+          fills
+          style={index > 0 && { borderLeftWidth: 1, borderColor: colors.border }}
+        >
+          <AppText variant="bodyStrong" isCentered>
+            {value ?? '—'}
+          </AppText>
+          <AppText variant="caption" isCentered>
+            {label}
+          </AppText>
+        </Column>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { paddingVertical: SPACING.md, borderRadius: RADII.input },
+});

@@ -1,0 +1,58 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  type DefaultValues,
+  type FieldPath,
+  type FieldValues,
+  useForm,
+  type UseFormReturn,
+} from 'react-hook-form';
+import type { z } from 'zod';
+
+import { toAppError } from '@/domain/errors';
+import { describeError } from '@/i18n/describeError';
+
+import { useAction } from './useAction';
+
+interface AppFormOptions<Input extends FieldValues, Output> {
+  schema: z.ZodType<Output, Input>;
+  defaultValues: DefaultValues<NoInfer<Input>>;
+  onSubmit: (values: Output) => Promise<void> | void;
+}
+
+export interface AppForm<Input extends FieldValues, Output> {
+  methods: UseFormReturn<Input, unknown, Output>;
+  submitForm: () => void;
+  isDirty: boolean;
+  isSubmitting: boolean;
+}
+
+/** A validated form. An error from onSubmit shows beside its field, or else by the submit button. */
+export function useAppForm<Input extends FieldValues, Output>({
+  schema,
+  defaultValues,
+  onSubmit,
+}: AppFormOptions<Input, Output>): AppForm<Input, Output> {
+  const methods = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+
+  async function submitValues(values: Output): Promise<void> {
+    try {
+      await onSubmit(values);
+    } catch (error) {
+      const field = toAppError(error).details.fieldError?.field as FieldPath<Input> | undefined;
+      const isFormField = field !== undefined && methods.getValues(field) !== undefined;
+      methods.setError(
+        isFormField ? field : 'root',
+        { type: toAppError(error).details.code, message: describeError(error) },
+        { shouldFocus: true },
+      );
+    }
+  }
+
+  const submission = useAction(() => methods.handleSubmit(submitValues)());
+  return {
+    methods,
+    submitForm: submission.run,
+    isDirty: methods.formState.isDirty,
+    isSubmitting: submission.isRunning,
+  };
+}
