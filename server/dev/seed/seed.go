@@ -38,6 +38,7 @@ func CreateDemoAccount(ctx context.Context, useCases *service.Service) (tagURL s
 		s.createCareRecords(ctx, dog, cat)
 		s.createScans(ctx, dog, cat)
 		s.createCommunity(ctx, cat)
+		s.createBackupContacts(ctx)
 	}
 
 	tags, err := useCases.Store.ListTags(ctx, store.PetFilter{OwnerID: owner.ID}, model.PageRequest{})
