@@ -61,6 +61,9 @@ func (s seeder) createReminder(
 	ctx context.Context, pet model.Pet, title, reminderType string, repeat model.Repeat, dueIn time.Duration,
 ) model.Reminder {
 	dueAt := s.Now().Add(dueIn).Truncate(30 * time.Minute)
+	if dueIn.Abs() > day {
+		dueAt = time.Date(dueAt.Year(), dueAt.Month(), dueAt.Day(), 9, 30, 0, 0, time.Local)
+	}
 	return lo.Must(s.Store.CreateReminder(ctx, model.Reminder{
 		ID: uuid.New(), PetID: pet.ID, OwnerID: s.owner.ID, Title: title, Type: reminderType,
 		DueAt: dueAt, SeriesStartAt: dueAt, TimeZone: "America/New_York", Repeat: repeat,

@@ -37,7 +37,6 @@ export function AlertSummary({ event }: AlertSummaryProps): ReactNode {
   const timeline = joinDetails([
     `${t(`scanSources.${event.source}.action`)} ${formatMoment(event.scannedAt, now)}`,
     locationSharedAt && `${t('alerts.locationShared')} ${formatMoment(locationSharedAt, now)}`,
-    finderPhone && formatPhone(finderPhone),
   ]);
 
   return (
@@ -76,6 +75,7 @@ export function AlertSummary({ event }: AlertSummaryProps): ReactNode {
       )}
       <AppText variant="caption" isCentered selectable>
         {timeline}
+        {finderPhone && `\n${formatPhone(finderPhone)}`}
       </AppText>
     </>
   );

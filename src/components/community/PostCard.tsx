@@ -8,15 +8,15 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/layout';
-import { Notice } from '@/components/ui/Notice';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Post } from '@/contract/api.gen';
 import { SPACING } from '@/design/tokens';
-import { goBack, openExternalUrl } from '@/hooks/navigation';
+import { goBack } from '@/hooks/navigation';
 import { useRecordMutation } from '@/hooks/usePendingMutations';
 import { buildPostDeletion } from '@/services/posts';
 
 import { Byline } from './Byline';
+import { PostPetStatus } from './PostPetStatus';
 import { PostPhoto } from './PostPhoto';
 
 const FEED_LINE_COUNT = 8;
@@ -32,7 +32,6 @@ export function PostCard({ post, isDetail }: PostCardProps): ReactNode {
   const mutation = useRecordMutation(post.id);
   const isLink = !isDetail && !mutation;
   const openPost = (): void => router.push(`/posts/${post.id}`);
-  const petUrl = post.pet?.url;
 
   return (
     <Card role="article">
@@ -44,21 +43,7 @@ export function PostCard({ post, isDetail }: PostCardProps): ReactNode {
         buildOwnDeletion={() => buildPostDeletion(post)}
         onDeleted={isDetail ? goBack : undefined}
       />
-      {post.pet?.status === 'lost' && (
-        <Notice
-          icon="alert-circle"
-          tone="danger"
-          text={t('community.petLost', { name: post.pet.name })}
-          actions={
-            petUrl
-              ? [{ label: t('community.openPage'), onPress: () => openExternalUrl(petUrl) }]
-              : []
-          }
-        />
-      )}
-      {post.pet?.status === 'safe' && (
-        <Notice icon="home" tone="success" text={t('found.title', { name: post.pet.name })} />
-      )}
+      {post.pet && <PostPetStatus pet={post.pet} />}
       {isLink ? (
         <Touchable onPress={openPost} style={styles.text}>
           <AppText numberOfLines={FEED_LINE_COUNT}>{post.text}</AppText>

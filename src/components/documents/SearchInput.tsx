@@ -38,6 +38,6 @@ export function SearchInput({ label, value, onChange }: SearchInputProps): React
 
 const styles = StyleSheet.create({
   container: { justifyContent: 'center', marginHorizontal: SPACING.lg, marginTop: SPACING.lg },
-  input: { paddingLeft: SIZES.touchTarget },
+  input: { paddingHorizontal: SIZES.touchTarget },
   icon: { position: 'absolute', left: 14, pointerEvents: 'none' },
 });

@@ -36,8 +36,8 @@ export function PetActions({ pet, allowLeaving }: PetActionsProps): ReactNode {
       <ListGroup>
         <SwitchRow
           icon="megaphone-outline"
-          title={t(`statusChange.${isLost ? 'safe' : 'lost'}.action`)}
-          subtitle={t('editor.statusHint')}
+          title={isLost ? t('editor.markedLost') : t('statusChange.lost.action')}
+          subtitle={isLost ? t('editor.foundHint') : t('editor.statusHint')}
           value={isLost}
           onChange={toggleStatus}
         />

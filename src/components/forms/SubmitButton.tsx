@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Button, type ButtonVariant } from '@/components/ui/Button';
 import { Column } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/Notice';
+import { SPACING } from '@/design/tokens';
 import type { AppForm } from '@/hooks/useAppForm';
 import { useIsOnline } from '@/hooks/useDeviceState';
 
@@ -28,7 +29,7 @@ export function SubmitButton<Input extends FieldValues, Output>({
   const isBlocked = !useIsOnline() && offlineText !== undefined;
   const error = useFormState({ control: form.methods.control }).errors.root?.message;
   return (
-    <Column>
+    <Column style={{ marginTop: SPACING.xs }}>
       {isBlocked && <Notice icon="cloud-offline-outline" tone="warning" text={offlineText} />}
       {!isBlocked && error && (
         <View role="alert">

@@ -15,6 +15,7 @@ export function useInputStyle(hasError = false): TextStyle & ViewStyle {
     borderWidth: 1,
     borderRadius: RADII.input,
     borderColor: hasError ? colors.danger : colors.inputBorder,
+    outlineColor: hasError ? colors.danger : colors.primary,
     backgroundColor: colors.surface,
     color: colors.text,
   };

@@ -19,8 +19,8 @@ import { tagsQuery } from '@/services/tags';
 import { LostSummary } from './LostSummary';
 import { NextReminder } from './NextReminder';
 import { PetAvatar } from './PetAvatar';
+import { PetName } from './PetName';
 import { PetStatistics } from './PetStatistics';
-import { StatusBadge } from './StatusBadge';
 import { StatusButton } from './StatusButton';
 
 interface PetCardProps {
@@ -74,12 +74,7 @@ export function PetCard({ pet }: PetCardProps): ReactNode {
         <Row>
           <PetAvatar pet={pet} size={72} isSquare />
           <Column gap="xs" fills>
-            <Row gap="sm">
-              <AppText variant="heading" fills>
-                {pet.name}
-              </AppText>
-              <StatusBadge status={pet.status} />
-            </Row>
+            <PetName pet={pet} />
             <AppText variant="caption">{describePet(pet, now)}</AppText>
           </Column>
         </Row>

@@ -8,7 +8,7 @@ import { PendingState } from '@/components/pending/PendingState';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
-import { Column, Row } from '@/components/ui/layout';
+import { Column } from '@/components/ui/layout';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import type { Pet } from '@/contract/api.gen';
 import { useColors } from '@/design/useColors';
@@ -21,8 +21,8 @@ import { petsQuery } from '@/services/pets';
 import { CareTab } from './CareTab';
 import { IdentificationTab } from './IdentificationTab';
 import { PetHero } from './PetHero';
+import { PetName } from './PetName';
 import { ProfileTab } from './ProfileTab';
-import { StatusBadge } from './StatusBadge';
 import { StatusButton } from './StatusButton';
 
 const TAB_CONTENTS = { profile: ProfileTab, identification: IdentificationTab, care: CareTab };
@@ -44,20 +44,16 @@ export function PetDetail({ pet }: PetDetailProps): ReactNode {
     <Column gap="none" fills style={{ paddingTop: insets.top, backgroundColor: colors.background }}>
       <OfflineBar />
       <ScrollContent hero={<PetHero pet={pet} />} query={useServerData(petsQuery)}>
-        <Row>
-          <Column gap="none" fills>
-            <AppText role="heading" variant="title">
-              {pet.name}
-            </AppText>
-            <AppText variant="caption" selectable>
-              {joinDetails([
-                describePet(pet, now),
-                pet.publicId && `ID ${groupCharacters(pet.publicId)}`,
-              ])}
-            </AppText>
-          </Column>
-          <StatusBadge status={pet.status} />
-        </Row>
+        <Column gap="xs">
+          <PetName pet={pet} role="heading" variant="title" />
+          <AppText variant="caption" selectable>
+            {joinDetails([
+              describePet(pet, now),
+              pet.publicId && `ID ${groupCharacters(pet.publicId)}`,
+            ])}
+          </AppText>
+        </Column>
+
         <PendingState recordId={pet.id} isPublic />
         {pet.status === 'lost' && (
           <Button

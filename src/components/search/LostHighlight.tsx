@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PetAvatar } from '@/components/pets/PetAvatar';
-import { StatusBadge } from '@/components/pets/StatusBadge';
+import { PetName } from '@/components/pets/PetName';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/layout';
@@ -24,12 +24,7 @@ export function LostHighlight({ pet }: LostHighlightProps): ReactNode {
       <Row>
         <PetAvatar pet={pet} size={72} isSquare />
         <Column gap="xs" fills>
-          <Row gap="sm">
-            <AppText variant="heading" color="onEmphasis" fills>
-              {pet.name}
-            </AppText>
-            <StatusBadge status={pet.status} />
-          </Row>
+          <PetName pet={pet} color="onEmphasis" />
           {pet.lostSince && (
             <AppText variant="caption" color="onEmphasisSecondary">
               {t('lost.since', { time: formatDayAndTime(pet.lostSince, now) })}

@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
   chip: {
     flexGrow: 1,
     maxWidth: '100%',
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.sm,
     borderWidth: 1,
     borderRadius: RADII.button,
   },

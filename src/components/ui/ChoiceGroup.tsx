@@ -5,6 +5,14 @@ import { SIZES } from '@/design/tokens';
 import { Chip } from './Chip';
 import { Row } from './layout';
 
+/** A few options form even columns, as long as their labels fit. */
+const MIN_WIDTHS_BY_OPTION_COUNT: Record<number, `${number}%`> = {
+  2: '46%',
+  3: '31%',
+  4: '46%',
+  5: '31%',
+};
+
 interface ChoiceGroupProps<Value extends string> {
   label: string;
   options: readonly Value[];
@@ -23,8 +31,7 @@ export function ChoiceGroup<Value extends string>({
   onChange,
   isTabs,
 }: ChoiceGroupProps<Value>): ReactNode {
-  // Up to three options share the width equally, as long as their labels fit.
-  const minWidth = options.length <= 3 ? (`${84 / options.length}%` as const) : SIZES.touchTarget;
+  const minWidth = MIN_WIDTHS_BY_OPTION_COUNT[options.length] ?? SIZES.touchTarget;
   return (
     <Row role={isTabs ? 'tablist' : 'radiogroup'} aria-label={label} wraps gap="sm">
       {options.map((option) => (

@@ -40,5 +40,5 @@ export function EmptyState({ image, tone, title, text, action }: EmptyStateProps
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.xl },
   spaced: { marginTop: SPACING.md },
-  action: { minWidth: 200, maxWidth: '100%' },
+  action: { minWidth: 232, maxWidth: '100%' },
 });

@@ -9,6 +9,7 @@ import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
 import { Row } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/Notice';
 import type { WeightEntry, WeightUnit } from '@/contract/api.gen';
+import { joinDetails } from '@/domain/text';
 import {
   getWeightPoints,
   roundToHundredths,
@@ -25,10 +26,11 @@ interface WeightTrendProps {
   /** In sortWeights order. */
   entries: WeightEntry[];
   unit: WeightUnit;
+  petName: string | undefined;
 }
 
 /** The chart with its ranges, the read-out of one entry, and the change over the period. */
-export function WeightTrend({ entries, unit }: WeightTrendProps): ReactNode {
+export function WeightTrend({ entries, unit, petName }: WeightTrendProps): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
   const [range, setRange] = useState<WeightRange>(() =>
@@ -51,8 +53,10 @@ export function WeightTrend({ entries, unit }: WeightTrendProps): ReactNode {
     return (
       <>
         <Row wraps style={styles.summary}>
-          <View aria-live="polite">
-            <AppText variant="caption">{formatDay(selectedPoint.time, now)}</AppText>
+          <View aria-live="polite" style={styles.readOut}>
+            <AppText variant="caption">
+              {joinDetails([petName, formatDay(selectedPoint.time, now)])}
+            </AppText>
             <AppText variant="title">{formatWeight(selectedPoint.value, unit)}</AppText>
           </View>
           {points.length > 1 && <Badge tone="primary" label={changeText} />}
@@ -88,5 +92,6 @@ export function WeightTrend({ entries, unit }: WeightTrendProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  readOut: { maxWidth: '100%' },
   summary: { justifyContent: 'space-between' },
 });

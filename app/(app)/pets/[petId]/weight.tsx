@@ -14,8 +14,9 @@ import { WeightTrend } from '@/components/weights/WeightTrend';
 import type { WeightEntry } from '@/contract/api.gen';
 import { getWeightInUnit, sortWeights } from '@/domain/weights';
 import { useNow } from '@/hooks/useDeviceState';
-import { usePetRecords, useServerData } from '@/hooks/useServerData';
+import { useListedRecord, usePetRecords, useServerData } from '@/hooks/useServerData';
 import { formatDay, formatWeight } from '@/i18n/format';
+import { petsQuery } from '@/services/pets';
 import { userQuery } from '@/services/user';
 import { weightsQuery } from '@/services/weights';
 
@@ -26,6 +27,7 @@ export default function WeightRoute(): ReactNode {
   const query = usePetRecords(weightsQuery, petId);
   const entries = useMemo(() => sortWeights(query.data ?? []), [query.data]);
   const unit = useServerData(userQuery).data?.units ?? 'kg';
+  const petName = useListedRecord(petsQuery, petId).data?.name;
   const [sheet, setSheet] = useState<{ entry?: WeightEntry } | null>(null);
   const addAction = { icon: 'add', label: t('weights.add'), onPress: () => setSheet({}) } as const;
 
@@ -51,7 +53,9 @@ export default function WeightRoute(): ReactNode {
             isGrouped
             getSection={() => ({ title: t('weights.entries') })}
             renderItem={renderEntry}
-            header={entries.length > 0 && <WeightTrend entries={entries} unit={unit} />}
+            header={
+              entries.length > 0 && <WeightTrend entries={entries} unit={unit} petName={petName} />
+            }
             emptyState={
               <EmptyState
                 image="scale-outline"

@@ -24,12 +24,21 @@ function setUpLocationButton(button) {
     // The Geolocation API's own timeout does not run while the permission prompt is unanswered.
     const timeoutId = setTimeout(showFailure, LOCATION_TIMEOUT_MS);
     const sendPosition = ({ coords }) => {
-      const body = new URLSearchParams({ lat: coords.latitude, lng: coords.longitude, accuracyM: coords.accuracy });
+      const body = new URLSearchParams({
+        lat: coords.latitude,
+        lng: coords.longitude,
+        accuracyM: coords.accuracy,
+      });
       fetch(button.dataset.url, { method: 'POST', body })
-        .then((response) => (response.ok ? showStatus('shared', 'success') : showFailure()), showFailure)
+        .then(
+          (response) => (response.ok ? showStatus('shared', 'success') : showFailure()),
+          showFailure,
+        )
         .finally(() => clearTimeout(timeoutId));
     };
-    navigator.geolocation.getCurrentPosition(sendPosition, showFailure, { enableHighAccuracy: true });
+    navigator.geolocation.getCurrentPosition(sendPosition, showFailure, {
+      enableHighAccuracy: true,
+    });
   };
 }
 
