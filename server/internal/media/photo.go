@@ -18,6 +18,7 @@ const (
 	// maxPixelCount admits a 16-megapixel camera original. The app sends at most 2048 × 2048.
 	maxPixelCount = 4096 * 4096
 
+	photoMime           = "image/jpeg"
 	fullSidePixels      = 2048
 	pageSidePixels      = 720
 	thumbnailSidePixels = 480
@@ -50,12 +51,12 @@ func (s *Storage) CreatePhotoVariants(ctx context.Context, file model.File) (mod
 		return model.File{}, err
 	}
 	for variant, content := range variants {
-		if _, _, err := s.WriteVariant(ctx, file.ObjectKey, variant, bytes.NewReader(content)); err != nil {
+		if err := s.writeVariant(ctx, file.ObjectKey, variant, photoMime, bytes.NewReader(content)); err != nil {
 			return model.File{}, err
 		}
 	}
 	file.IsPhoto = true
-	file.Mime = "image/jpeg"
+	file.Mime = photoMime
 	file.SizeBytes = int64(len(variants[model.VariantFull]))
 	file.Width, file.Height = full.Bounds().Dx(), full.Bounds().Dy()
 	return file, nil

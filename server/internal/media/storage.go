@@ -2,12 +2,11 @@
 package media
 
 import (
-	"bufio"
 	"context"
-	"errors"
 	"fmt"
 	"io"
 	"net/url"
+	"time"
 
 	"github.com/gabriel-vasile/mimetype"
 	"gocloud.dev/blob"
@@ -20,10 +19,11 @@ import (
 )
 
 const (
-	// sniffSizeBytes is how much of a file mimetype examines.
-	sniffSizeBytes = 4096
-	// s3PartSizeBytes is the smallest part that S3 accepts, which bounds an upload's memory.
+	// maxUploadingBytes is the total size of the files that are being written to the bucket at once.
+	maxUploadingBytes = 2 * model.MaxFileSizeBytes
+	// s3PartSizeBytes is the smallest part that S3 accepts.
 	s3PartSizeBytes = 5 << 20
+	writeTimeout    = 2 * time.Minute
 )
 
 // Storage is a bucket of file variants.
@@ -31,6 +31,8 @@ type Storage struct {
 	bucket *blob.Bucket
 	// decodedPixels bounds the memory of all concurrent photo conversions together.
 	decodedPixels *semaphore.Weighted
+	// uploadingBytes bounds the buffers of the S3 client.
+	uploadingBytes *semaphore.Weighted
 }
 
 // Content is an open file variant. The caller closes it.
@@ -56,7 +58,11 @@ func OpenStorage(ctx context.Context, storageURL string) (*Storage, error) {
 	if err != nil {
 		return nil, fmt.Errorf("open bucket: %w", err)
 	}
-	return &Storage{bucket: bucket, decodedPixels: semaphore.NewWeighted(maxPixelCount)}, nil
+	return &Storage{
+		bucket:         bucket,
+		decodedPixels:  semaphore.NewWeighted(maxPixelCount),
+		uploadingBytes: semaphore.NewWeighted(maxUploadingBytes),
+	}, nil
 }
 
 // Close releases the bucket.
@@ -64,39 +70,17 @@ func (s *Storage) Close() error {
 	return s.bucket.Close()
 }
 
-// WriteVariant streams source to the bucket and returns the type detected from its content.
-// Nothing is stored when source is empty, too large or fails.
-func (s *Storage) WriteVariant(
-	ctx context.Context, objectKey string, variant model.FileVariant, source io.Reader,
-) (mime string, sizeBytes int64, err error) {
-	buffered := bufio.NewReaderSize(source, sniffSizeBytes)
-	header, err := buffered.Peek(sniffSizeBytes)
-	if err != nil && !errors.Is(err, io.EOF) {
-		return "", 0, fmt.Errorf("read file header: %w", err)
+func (s *Storage) writeVariant(
+	ctx context.Context, objectKey string, variant model.FileVariant, mime string, content io.Reader,
+) error {
+	// A cancelled context would also cancel the abort of a multipart upload, and leave its parts in S3.
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), writeTimeout)
+	defer cancel()
+	options := &blob.WriterOptions{ContentType: mime, BufferSize: s3PartSizeBytes, MaxConcurrency: 1}
+	if err := s.bucket.Upload(ctx, buildBlobKey(objectKey, variant), content, options); err != nil {
+		return fmt.Errorf("write blob %s: %w", objectKey, err)
 	}
-	if len(header) == 0 {
-		return "", 0, model.NewError(model.CodeFileEmpty, "file is empty")
-	}
-	mime = mimetype.Detect(header).String()
-
-	writeCtx, abortWrite := context.WithCancel(ctx)
-	defer abortWrite()
-	writer, err := s.bucket.NewWriter(writeCtx, buildBlobKey(objectKey, variant),
-		&blob.WriterOptions{ContentType: mime, BufferSize: s3PartSizeBytes, MaxConcurrency: 1})
-	if err != nil {
-		return "", 0, fmt.Errorf("create blob %s: %w", objectKey, err)
-	}
-	sizeBytes, err = io.Copy(writer, io.LimitReader(buffered, model.MaxFileSizeBytes+1))
-	if sizeBytes > model.MaxFileSizeBytes {
-		err = model.NewError(model.CodeRequestTooLarge, "file exceeds %d bytes", model.MaxFileSizeBytes)
-	}
-	if err != nil {
-		abortWrite()
-	}
-	if err := errors.Join(err, writer.Close()); err != nil {
-		return "", 0, fmt.Errorf("write blob %s: %w", objectKey, err)
-	}
-	return mime, sizeBytes, nil
+	return nil
 }
 
 // OpenVariant opens a stored variant, or returns a CodeNotFound error.

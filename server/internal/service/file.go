@@ -13,19 +13,14 @@ import (
 	"pawhail/server/internal/store"
 )
 
-// UploadFile streams source to the bucket as a file that no record uses yet.
+// UploadFile stores source in the bucket as a file that no record uses yet.
 func (s *Service) UploadFile(ctx context.Context, ownerID uuid.UUID, source io.Reader) (model.File, error) {
 	err := s.Limiter.CheckLimit(ctx, uploadsPerUser, ownerID.String())
 	if err != nil {
 		return model.File{}, err
 	}
 	file := model.File{ObjectKey: uuid.NewString(), OwnerID: ownerID}
-	if file.Mime, file.SizeBytes, err = s.Storage.WriteVariant(
-		ctx,
-		file.ObjectKey,
-		model.VariantOriginal,
-		source,
-	); err != nil {
+	if file.Mime, file.SizeBytes, err = s.Storage.WriteOriginal(ctx, file.ObjectKey, source); err != nil {
 		return model.File{}, err
 	}
 	if err := s.Store.InsertFile(ctx, file); err != nil {
