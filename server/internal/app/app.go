@@ -28,10 +28,11 @@ type App struct {
 	// Handler serves the API and the public pages. An entry may wrap it before calling Run.
 	Handler http.Handler
 
-	redis   *redis.Client
-	hub     *realtime.Hub
-	queue   *worker.Queue
-	metrics *metrics.Metrics
+	redis       *redis.Client
+	workerRedis *redis.Client
+	hub         *realtime.Hub
+	queue       *worker.Queue
+	metrics     *metrics.Metrics
 }
 
 // New connects to PostgreSQL and the bucket. Redis may still be down. The caller closes the App.
@@ -40,22 +41,18 @@ func New(ctx context.Context, settings config.Config, dependencies service.Depen
 	if err != nil {
 		return nil, errors.New("parse REDIS_URL: expected redis://[:PASSWORD@]HOST[:PORT][/DATABASE]")
 	}
-	// While Redis is down, a request should fail over to the outbox at once instead of retrying.
-	redisOptions.ContextTimeoutEnabled = true
-	redisOptions.MaxRetries = -1
-	redisOptions.DialerRetries = 1
-
 	useCases, err := openService(ctx, settings, dependencies)
 	if err != nil {
 		return nil, err
 	}
-	redisClient := redis.NewClient(redisOptions)
+	redisClient := newRequestRedis(*redisOptions)
 	application := &App{
-		Service: useCases,
-		redis:   redisClient,
-		hub:     realtime.NewHub(redisClient, settings.RedisNamespace, dependencies.Logger),
-		queue:   worker.NewQueue(redisClient, settings.RedisNamespace),
-		metrics: metrics.New(useCases.Store, useCases.Now),
+		Service:     useCases,
+		redis:       redisClient,
+		workerRedis: newWorkerRedis(*redisOptions),
+		hub:         realtime.NewHub(redisClient, settings.RedisNamespace, dependencies.Logger),
+		queue:       worker.NewQueue(redisClient, settings.RedisNamespace),
+		metrics:     metrics.New(useCases.Store, useCases.Now),
 	}
 	useCases.Limiter = ratelimit.New(redisClient, settings.RedisNamespace)
 	useCases.Queue, useCases.Publisher = application.queue, application.hub
@@ -104,5 +101,5 @@ func openService(
 
 // Close releases the connections.
 func (a *App) Close() error {
-	return errors.Join(a.redis.Close(), a.Service.Storage.Close(), a.Service.Store.Close())
+	return errors.Join(a.redis.Close(), a.workerRedis.Close(), a.Service.Storage.Close(), a.Service.Store.Close())
 }

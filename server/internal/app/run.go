@@ -34,7 +34,7 @@ func (a *App) Run(ctx context.Context, listener net.Listener) error {
 	group.Go(func() error { return a.serveHTTP(ctx, listener, a.Handler) })
 	group.Go(func() error { return a.hub.Run(ctx) })
 	if a.Service.Config.WorkerEnabled {
-		jobWorker := &worker.Worker{Service: a.Service, Queue: a.queue, Redis: a.redis, Metrics: a.metrics}
+		jobWorker := &worker.Worker{Service: a.Service, Queue: a.queue, Redis: a.workerRedis, Metrics: a.metrics}
 		group.Go(func() error { return jobWorker.Run(ctx) })
 	}
 	return group.Wait()
