@@ -6,6 +6,7 @@ import (
 	"testing"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 
 	"pawhail/server/internal/api/openapi"
@@ -106,4 +107,13 @@ func TestListPets_RejectsMalformedCursor(t *testing.T) {
 	fixture := createPetFixture(t)
 
 	fixture.owner.Get("/pets?cursor=x").RequireFieldError("cursor", "invalid")
+}
+
+func TestUpdatePet_AcceptsTheNilUUIDAsID(t *testing.T) {
+	owner := testserver.Start(t).CreateOwner()
+	owner.CreatePet(body{"id": uuid.Nil})
+
+	pet := testserver.DecodeBody[openapi.Pet](owner.Patch("/pets/"+uuid.Nil.String(), body{"name": "Mochi"}))
+
+	assert.Equal(t, "Mochi", pet.Name)
 }

@@ -94,7 +94,8 @@ func updateOwned[Row any](ctx context.Context, s *Store, ownerID, id uuid.UUID, 
 		if err := apply(&row); err != nil {
 			return err
 		}
-		return saveRow(tx.db, &row)
+		// GORM omits the key from the predicate when a client has chosen the nil UUID as id.
+		return saveRow(tx.filterByID(ctx, ownerID, id), &row)
 	})
 	return row, err
 }
