@@ -97,6 +97,20 @@ func TestConversation_HasLatestMessageAndUnreadCount(t *testing.T) {
 	assert.Equal(t, 2, conversations[0].UnreadCount)
 }
 
+func TestConversations_ListEachPeerOnceByLatestMessage(t *testing.T) {
+	server := testserver.Start(t)
+	viewer, sender, recipient := server.CreateOwner(), server.CreateOwner(), server.CreateOwner()
+	viewer.SendMessage(recipient, "First")
+	sender.SendMessage(viewer, "Second")
+	viewer.SendMessage(recipient, "Third")
+	sender.SendMessage(recipient, "Not for the viewer")
+
+	conversations := testserver.DecodeItems[openapi.Conversation](viewer.Get("/conversations"))
+
+	texts := lo.Map(conversations, func(item openapi.Conversation, _ int) string { return item.LastMessage.Text })
+	assert.Equal(t, []string{"Third", "Second"}, texts)
+}
+
 func TestMarkConversationRead_StopsAtTheSeenMessage(t *testing.T) {
 	server := testserver.Start(t)
 	sender, recipient := server.CreateOwner(), server.CreateOwner()

@@ -2,10 +2,12 @@ package store
 
 import (
 	"context"
+	"database/sql"
 	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"pawhail/server/internal/model"
 )
@@ -37,15 +39,28 @@ func (s *Store) ListMessages(
 	})
 }
 
+// conversationsQuery finds the peers in the indexes alone, and reads only the latest message of each.
+const conversationsQuery = `
+	SELECT latest.*, peer_id,
+		(SELECT count(*) FROM messages WHERE to_id = @viewer AND from_id = peer_id AND NOT read) AS unread_count
+	FROM (
+		SELECT DISTINCT to_id AS peer_id FROM messages WHERE from_id = @viewer
+		UNION SELECT DISTINCT from_id FROM messages WHERE to_id = @viewer
+	) AS peers, LATERAL (
+		(SELECT * FROM messages WHERE from_id = @viewer AND to_id = peer_id ORDER BY created_at DESC, id DESC LIMIT 1)
+		UNION ALL
+		(SELECT * FROM messages WHERE from_id = peer_id AND to_id = @viewer ORDER BY created_at DESC, id DESC LIMIT 1)
+		ORDER BY created_at DESC, id DESC LIMIT 1
+	) AS latest`
+
 // ListConversations returns a page of the viewer's conversations, latest message first.
 func (s *Store) ListConversations(
 	ctx context.Context, viewerID uuid.UUID, request model.PageRequest,
 ) (model.Page[model.Conversation], error) {
-	latestMessages := s.selectVisibleMessages(ctx, viewerID).
-		Select(`DISTINCT ON (peer_id) *,
-			count(*) FILTER (WHERE from_id = peer_id AND NOT read) OVER (PARTITION BY peer_id) AS unread_count`).
-		Order("peer_id, created_at DESC, id DESC")
-	query := s.db.WithContext(ctx).Table("(?) AS conversations", latestMessages).Preload("Peer")
+	conversations := clause.NamedExpr{SQL: conversationsQuery, Vars: []any{sql.Named("viewer", viewerID)}}
+	query := s.db.WithContext(ctx).Table("(?) AS conversations", conversations).
+		Where(excludeBlocked("peer_id", viewerID)).
+		Preload("Peer")
 	return findPage(query, request, "created_at", func(conversation model.Conversation) cursor {
 		return cursor{conversation.CreatedAt, conversation.ID}
 	})

@@ -21,7 +21,9 @@ CREATE TABLE scan_events (
     CHECK (num_nonnulls(lat, lng, accuracy_m, location_shared_at) = CASE WHEN consent THEN 4 ELSE 0 END)
 );
 CREATE INDEX ON scan_events (owner_id, scanned_at, id);
-CREATE INDEX ON scan_events (pet_id, browser_id);
+CREATE INDEX ON scan_events (pet_id, scanned_at, id) WHERE location_shared_at IS NOT NULL;
+-- With pet_id in front, the planner would use this index for a pet's list and sort all of its events.
+CREATE INDEX ON scan_events (browser_id);
 CREATE INDEX ON scan_events (tag_id, scanned_at) WHERE tag_id IS NOT NULL;
 CREATE INDEX ON scan_events (owner_id) WHERE opened_at IS NULL;
 

@@ -31,9 +31,9 @@ CREATE TABLE messages (
     created_at timestamptz NOT NULL,
     CHECK (from_id <> to_id)
 );
-CREATE INDEX ON messages (from_id, to_id, created_at);
-CREATE INDEX ON messages (to_id, from_id, created_at);
-CREATE INDEX ON messages (to_id) WHERE NOT read;
+CREATE INDEX ON messages (from_id, to_id, created_at, id);
+CREATE INDEX ON messages (to_id, from_id, created_at, id);
+CREATE INDEX ON messages (to_id, from_id) WHERE NOT read;
 
 -- A push repeats its message's text, so it is deleted with the message.
 ALTER TABLE deliveries ADD COLUMN message_id uuid REFERENCES messages ON DELETE CASCADE;
