@@ -8,6 +8,7 @@ import (
 
 	"github.com/gin-gonic/gin"
 	"github.com/klauspost/compress/gzhttp"
+	"github.com/klauspost/compress/gzip"
 
 	"pawhail/server/internal/api"
 	"pawhail/server/internal/web"
@@ -32,7 +33,11 @@ func (a *App) newRouter() (http.Handler, error) {
 	engine.GET("/events", gin.WrapF(a.hub.NewHandler(a.Service)))
 
 	compress, compressErr := gzhttp.NewWrapper(
-		gzhttp.ContentTypes([]string{"text/html", "application/json", "image/svg+xml"}), gzhttp.EnableZstd(false))
+		gzhttp.ContentTypes([]string{"text/html", "application/json", "image/svg+xml"}),
+		gzhttp.EnableZstd(false),
+		// The default level takes twice the time to make a profile page a tenth smaller.
+		gzhttp.CompressionLevel(gzip.BestSpeed),
+	)
 	err := errors.Join(
 		compressErr,
 		// Gin trusts every proxy by default, which would let a client choose its own address.

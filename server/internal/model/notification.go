@@ -20,6 +20,12 @@ const (
 // ErrDeviceUnregistered means that the push service no longer knows the device token.
 var ErrDeviceUnregistered = fmt.Errorf("device token is unregistered: %w", ErrPermanent)
 
+// Recipient is a user with the token and platform of each of their devices.
+type Recipient struct {
+	User
+	Devices []Device `gorm:"serializer:json"`
+}
+
 // Notification is one message to one recipient.
 type Notification struct {
 	UserID uuid.UUID

@@ -26,7 +26,7 @@ const (
 // scanAlert is one reason to notify the owner about a scan event.
 type scanAlert struct {
 	kind  alertKind
-	owner model.User
+	owner model.Recipient
 	pet   model.Pet
 	event model.ScanEvent
 }
@@ -39,11 +39,7 @@ func (a scanAlert) needsEscalation() bool {
 
 // raiseAlert queues the owner's deliveries and, if needed, the escalation. It requires the pet's lock.
 func (s *Service) raiseAlert(ctx context.Context, tx *transaction, alert scanAlert) error {
-	deliveries, err := s.buildAlertDeliveries(ctx, tx, alert)
-	if err != nil {
-		return err
-	}
-	if err := s.queueEventDeliveries(ctx, tx, alert.event, deliveries); err != nil {
+	if err := s.queueEventDeliveries(ctx, tx, alert.event, s.buildAlertDeliveries(alert)); err != nil {
 		return err
 	}
 	if !alert.needsEscalation() {
@@ -55,11 +51,7 @@ func (s *Service) raiseAlert(ctx context.Context, tx *transaction, alert scanAle
 	)
 }
 
-func (s *Service) buildAlertDeliveries(
-	ctx context.Context,
-	tx *transaction,
-	alert scanAlert,
-) ([]model.Delivery, error) {
+func (s *Service) buildAlertDeliveries(alert scanAlert) []model.Delivery {
 	translator := s.Catalog.GetTranslator(alert.owner.Locale)
 	title := translator.Translate(fmt.Sprintf("alert.%s.title", alert.kind), i18n.Values{"Name": alert.pet.Name})
 	body := translator.Translate(fmt.Sprintf("alert.%s.body", alert.kind), nil)
@@ -78,7 +70,7 @@ func (s *Service) buildAlertDeliveries(
 	if alert.kind == alertEscalation {
 		content.emailBody = formatAlertEmail(translator, alert.event, lines)
 	}
-	return s.buildUserDeliveries(ctx, tx, alert.owner, content)
+	return s.buildUserDeliveries(alert.owner, content)
 }
 
 // describeFinderDetails returns a line each for the callback number and the location, if present.

@@ -25,9 +25,7 @@ type notificationContent struct {
 }
 
 // buildUserDeliveries returns one delivery for each channel and device that the user has enabled.
-func (s *Service) buildUserDeliveries(
-	ctx context.Context, tx *transaction, user model.User, content notificationContent,
-) ([]model.Delivery, error) {
+func (s *Service) buildUserDeliveries(user model.Recipient, content notificationContent) []model.Delivery {
 	var deliveries []model.Delivery
 	addDelivery := func(channel model.Channel, recipient, body string, platform model.Platform) {
 		deliveries = append(deliveries, s.newDelivery(channel, model.Notification{
@@ -40,11 +38,7 @@ func (s *Service) buildUserDeliveries(
 		}))
 	}
 	if user.PushEnabled {
-		devices, err := tx.ListDevices(ctx, user.ID)
-		if err != nil {
-			return nil, err
-		}
-		for _, device := range devices {
+		for _, device := range user.Devices {
 			addDelivery(model.ChannelPush, device.Token, content.pushBody, device.Platform)
 		}
 	}
@@ -54,7 +48,7 @@ func (s *Service) buildUserDeliveries(
 	if content.emailBody != "" {
 		addDelivery(model.ChannelEmail, user.Email, content.emailBody, "")
 	}
-	return deliveries, nil
+	return deliveries
 }
 
 func (s *Service) newDelivery(channel model.Channel, notification model.Notification) model.Delivery {
@@ -146,7 +140,7 @@ func (s *Service) SendTestAlert(ctx context.Context, userID uuid.UUID) ([]model.
 	if err := s.Limiter.CheckLimit(ctx, testAlertsPerUser, userID.String()); err != nil {
 		return nil, err
 	}
-	user, err := s.Store.GetUser(ctx, userID)
+	user, err := s.Store.GetRecipient(ctx, userID)
 	if err != nil {
 		return nil, err
 	}
@@ -159,13 +153,8 @@ func (s *Service) SendTestAlert(ctx context.Context, userID uuid.UUID) ([]model.
 		smsBody:  formatSMS(translator, title, []string{body}),
 	}
 
-	var deliveries []model.Delivery
-	err = s.runTransaction(ctx, func(tx *transaction) (err error) {
-		if deliveries, err = s.buildUserDeliveries(ctx, tx, user, content); err != nil {
-			return err
-		}
-		return queueDeliveries(ctx, tx, deliveries)
-	})
+	deliveries := s.buildUserDeliveries(user, content)
+	err = s.runTransaction(ctx, func(tx *transaction) error { return queueDeliveries(ctx, tx, deliveries) })
 	return lo.Uniq(lo.FilterMap(deliveries, func(delivery model.Delivery, _ int) (model.Channel, bool) {
 		return delivery.Channel, delivery.State == model.JobPending
 	})), err

@@ -32,10 +32,7 @@ func (s *Service) escalateAlert(ctx context.Context, id uuid.UUID) (*model.Inval
 			return err
 		}
 		alert := scanAlert{kind: alertEscalation, owner: owner, pet: pet, event: event}
-		deliveries, err := s.buildAlertDeliveries(ctx, tx, alert)
-		if err != nil {
-			return err
-		}
+		deliveries := s.buildAlertDeliveries(alert)
 		contacts, err := tx.ListConfirmedBackupContacts(ctx, owner.ID)
 		if err != nil {
 			return err
@@ -53,7 +50,7 @@ func (s *Service) buildBackupAlert(contact model.BackupContact, alert scanAlert)
 	translator := s.Catalog.GetTranslator(alert.owner.Locale)
 	values := i18n.Values{
 		"Name":  alert.pet.Name,
-		"Owner": formatOwnerName(translator, alert.owner),
+		"Owner": formatOwnerName(translator, alert.owner.User),
 		"URL":   s.buildContactURL(contact),
 	}
 	lines := []string{translator.Translate("backupAlert.body", values)}

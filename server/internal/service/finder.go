@@ -30,7 +30,7 @@ func (s *Service) ShareLocation(
 	if err := location.Validate(); err != nil {
 		return err
 	}
-	return s.runFinderAction(ctx, target, finder, func(tx *transaction, owner model.User) error {
+	return s.runFinderAction(ctx, target, finder, func(tx *transaction, owner model.Recipient) error {
 		event, _, err := s.getOrCreateScanEvent(ctx, tx, target, finder)
 		if err != nil {
 			return err
@@ -61,8 +61,8 @@ func (s *Service) SubmitFinderForm(
 	if err := message.Normalize(); err != nil {
 		return err
 	}
-	return s.runFinderAction(ctx, target, finder, func(tx *transaction, owner model.User) error {
-		phone, err := s.parseFinderPhone(submission.Phone, target.Pet, owner)
+	return s.runFinderAction(ctx, target, finder, func(tx *transaction, owner model.Recipient) error {
+		phone, err := s.parseFinderPhone(submission.Phone, target.Pet, owner.User)
 		if err != nil {
 			return err
 		}
@@ -92,7 +92,7 @@ func (s *Service) SubmitFinderForm(
 
 // runFinderAction checks the finder's limit and calls run under the pet's lock.
 func (s *Service) runFinderAction(
-	ctx context.Context, target model.ScanTarget, finder Finder, run func(tx *transaction, owner model.User) error,
+	ctx context.Context, target model.ScanTarget, finder Finder, run func(tx *transaction, owner model.Recipient) error,
 ) error {
 	limitErr := s.Limiter.CheckLimit(ctx, finderActionsPerPetAndIP, buildPetLimitKey(target, finder))
 	if model.HasCode(limitErr, model.CodeRateLimited) {

@@ -22,7 +22,7 @@ func (s *Service) SendMessage(ctx context.Context, message model.Message) (model
 		return model.Message{}, err
 	}
 	err = s.runTransaction(ctx, func(tx *transaction) error {
-		recipient, err := tx.GetUser(ctx, message.ToID)
+		recipient, err := tx.GetRecipient(ctx, message.ToID)
 		if err != nil {
 			return err
 		}
@@ -49,16 +49,14 @@ func (s *Service) queueMessagePush(
 	ctx context.Context,
 	tx *transaction,
 	message model.Message,
-	sender, recipient model.User,
+	sender model.User,
+	recipient model.Recipient,
 ) error {
-	deliveries, err := s.buildUserDeliveries(ctx, tx, recipient, notificationContent{
+	deliveries := s.buildUserDeliveries(recipient, notificationContent{
 		title:    formatOwnerName(s.Catalog.GetTranslator(recipient.Locale), sender),
 		pushBody: truncatePushBody(message.Text),
 		route:    "/messages/" + sender.ID.String(),
 	})
-	if err != nil {
-		return err
-	}
 	for index := range deliveries {
 		deliveries[index].MessageID = &message.ID
 	}

@@ -93,10 +93,14 @@ func (s *Service) saveActivity(ctx context.Context, tx *transaction, event *mode
 }
 
 // lockScanEvent takes the lock of the event's pet and returns the event as it is under that lock.
-func lockScanEvent(ctx context.Context, tx *transaction, event model.ScanEvent) (model.ScanEvent, model.User, error) {
+func lockScanEvent(
+	ctx context.Context,
+	tx *transaction,
+	event model.ScanEvent,
+) (model.ScanEvent, model.Recipient, error) {
 	owner, err := tx.LockPetAndGetOwner(ctx, event.PetID)
 	if err != nil {
-		return model.ScanEvent{}, model.User{}, err
+		return model.ScanEvent{}, model.Recipient{}, err
 	}
 	event, err = tx.GetScanEvent(ctx, owner.ID, event.ID)
 	return event, owner, err

@@ -19,11 +19,6 @@ func (s *Store) SaveDevice(ctx context.Context, device model.Device) error {
 	})
 }
 
-// ListDevices returns the user's push tokens.
-func (s *Store) ListDevices(ctx context.Context, userID uuid.UUID) ([]model.Device, error) {
-	return findRows[model.Device](s.db.WithContext(ctx).Where("user_id = ?", userID))
-}
-
 // HasDevice reports whether the push token is still registered to the user.
 func (s *Store) HasDevice(ctx context.Context, userID uuid.UUID, token string) (bool, error) {
 	deviceCount, err := countRows[model.Device](s.db.WithContext(ctx).Where("token = ? AND user_id = ?", token, userID))

@@ -30,14 +30,6 @@ func (s *Store) LockPets(ctx context.Context, ownerID uuid.UUID) ([]model.Pet, e
 	return findRows[model.Pet](s.db.WithContext(ctx).Clauses(rowLock).Where("owner_id = ?", ownerID).Order("id"))
 }
 
-// LockPetAndGetOwner locks the pet until the transaction ends. Holding this lock makes the merging
-// of scans and the SMS limit race-free across instances.
-func (s *Store) LockPetAndGetOwner(ctx context.Context, petID uuid.UUID) (model.User, error) {
-	return takeRow[model.User](s.db.WithContext(ctx).Raw(`
-		SELECT users.* FROM pets JOIN users ON users.id = pets.owner_id
-		WHERE pets.id = ? FOR NO KEY UPDATE OF pets`, petID))
-}
-
 // CreatePet inserts the pet once and returns what is stored under its id.
 func (s *Store) CreatePet(ctx context.Context, pet model.Pet) (model.Pet, error) {
 	return createOwned(ctx, s, pet.OwnerID, pet.ID, pet)

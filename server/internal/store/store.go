@@ -11,6 +11,7 @@ import (
 	"sync/atomic"
 	"time"
 
+	"github.com/jackc/pgx/v5/stdlib"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
 	gormlogger "gorm.io/gorm/logger"
@@ -38,13 +39,18 @@ type Options struct {
 
 // Open connects to PostgreSQL.
 func Open(options Options) (*Store, error) {
-	db, err := gorm.Open(postgres.Open(options.DatabaseURL), &gorm.Config{
+	dialector := postgres.New(postgres.Config{
+		DSN:          options.DatabaseURL,
+		OptionOpenDB: []stdlib.OptionOpenDB{stdlib.OptionAfterConnect(registerUUIDCodec)},
+	})
+	db, err := gorm.Open(dialector, &gorm.Config{
 		NowFunc:                  options.Now,
 		TranslateError:           true,
 		SkipDefaultTransaction:   true,
 		DisableNestedTransaction: true,
 		CreateBatchSize:          insertBatchSize,
-		Logger: gormlogger.NewSlogLogger(options.Logger, gormlogger.Config{
+		// gormlogger.NewSlogLogger would format every statement, including those that it does not log.
+		Logger: gormlogger.New(slog.NewLogLogger(options.Logger.Handler(), slog.LevelWarn), gormlogger.Config{
 			LogLevel:                  gormlogger.Warn,
 			SlowThreshold:             time.Second,
 			ParameterizedQueries:      true,

@@ -1,16 +1,19 @@
 package web
 
 import (
+	"bytes"
 	"net/http"
 	"net/url"
 
 	"github.com/gin-gonic/gin"
-	"github.com/gin-gonic/gin/render"
 
 	"pawhail/server/internal/i18n"
 )
 
-const languageParameter = "lang"
+const (
+	languageParameter   = "lang"
+	pageBufferSizeBytes = 16 << 10
+)
 
 // page is the data that the layout needs.
 type page struct {
@@ -60,8 +63,14 @@ func (h *handler) selectTranslator(c *gin.Context) *i18n.Translator {
 	return translator
 }
 
+// renderPage buffers the page, because a template makes hundreds of small writes.
 func (h *handler) renderPage(c *gin.Context, status int, templateName string, data any) {
-	c.Render(status, render.HTML{Template: h.templates, Name: templateName, Data: data})
+	content := bytes.NewBuffer(make([]byte, 0, pageBufferSizeBytes))
+	if err := h.templates.ExecuteTemplate(content, templateName, data); err != nil {
+		_ = c.AbortWithError(http.StatusInternalServerError, err)
+		return
+	}
+	c.Data(status, "text/html; charset=utf-8", content.Bytes())
 }
 
 // recordServerError adds err to the request log if status says that the server is at fault.
