@@ -2,6 +2,8 @@
 package bucket
 
 import (
+	"io"
+	"log"
 	"net/http/httptest"
 	"net/url"
 	"os"
@@ -38,7 +40,10 @@ type Bucket struct {
 func Start() *Bucket {
 	backend := s3mem.New()
 	lo.Must0(backend.CreateBucket(bucketName))
-	server := httptest.NewServer(gofakes3.New(backend).Server())
+	server := httptest.NewUnstartedServer(gofakes3.New(backend).Server())
+	// gofakes3 causes a warning whenever a client closes an object before its end.
+	server.Config.ErrorLog = log.New(io.Discard, "", 0)
+	server.Start()
 	query := url.Values{"endpoint": {server.URL}, "region": {"us-east-1"}, "use_path_style": {"true"}}
 	return &Bucket{StorageURL: "s3://" + bucketName + "?" + query.Encode(), server: server, backend: backend}
 }
