@@ -38,7 +38,9 @@ export async function openAccount(
     token,
     onExpired: () => {
       // A late response to a closed account must not end the next session.
-      if (isOpen) void endSession(secureStorage, true);
+      if (!isOpen) return;
+      closeAccount();
+      void endSession(secureStorage, true);
     },
   });
 
