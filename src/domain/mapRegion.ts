@@ -4,7 +4,7 @@ const METRES_PER_DEGREE = 111_320;
 const MIN_RADIUS_M = 15;
 const MARGIN_FACTOR = 1.8;
 
-export interface MapRegion {
+interface MapRegion {
   latitude: number;
   longitude: number;
   latitudeDelta: number;

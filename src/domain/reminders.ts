@@ -7,7 +7,7 @@ import { findOccurrenceAfter, MISSED_AFTER_MS } from './recurrence';
 /** iOS keeps 64 pending notifications. */
 const MAX_SCHEDULED_NOTIFICATION_COUNT = 60;
 
-export type ReminderPeriod = 'today' | 'week' | 'later';
+type ReminderPeriod = 'today' | 'week' | 'later';
 
 interface Occurrence {
   reminder: Reminder;

@@ -51,8 +51,13 @@ export function buildRequest<Method extends HttpMethod, Path extends PathWith<Me
 export function buildRequest(
   method: HttpMethod,
   pathTemplate: string,
-  { path = {}, query, body }: { path?: Record<string, string>; query?: object; body?: object } = {},
+  ...options: unknown[]
 ): ApiRequest {
+  const {
+    path = {},
+    query,
+    body,
+  } = (options[0] ?? {}) as Partial<ApiRequest> & { path?: Record<string, string> };
   const url = pathTemplate.replace(/\{(\w+)\}/g, (_match, name: string) =>
     encodeURIComponent(path[name] ?? ''),
   );

@@ -8,7 +8,7 @@ import type { MutationDraft } from '@/queue/mutation';
 
 import { buildDeletion } from './deletion';
 
-export type PetFields = Required<Omit<PetCreate, 'id' | 'status' | 'contact'>> & {
+type PetFields = Required<Omit<PetCreate, 'id' | 'status' | 'contact'>> & {
   contact: ContactCard;
 };
 

@@ -6,7 +6,7 @@ import { buildRequest } from '@/network/request';
 import type { DataQuery, PagedQuery } from '@/query/queryTypes';
 import type { MutationDraft } from '@/queue/mutation';
 
-export type ScanEventWithDeliveries = ScanEvent & { deliveries: Delivery[] };
+type ScanEventWithDeliveries = ScanEvent & { deliveries: Delivery[] };
 
 export const scansQuery: PagedQuery<ScanEvent> = {
   key: ['scans', 'list'],

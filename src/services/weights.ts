@@ -12,7 +12,7 @@ import type { MutationDraft } from '@/queue/mutation';
 
 import { buildDeletion } from './deletion';
 
-export type WeightFields = Required<WeightEntryUpdate>;
+type WeightFields = Required<WeightEntryUpdate>;
 
 export const weightsQuery: DataQuery<WeightEntry[]> = {
   key: ['weights'],

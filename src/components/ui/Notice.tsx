@@ -9,7 +9,7 @@ import { Icon, type IconName } from './Icon';
 import { Row } from './layout';
 import { Touchable } from './Touchable';
 
-export interface NoticeAction {
+interface NoticeAction {
   label: string;
   onPress: () => void;
 }
