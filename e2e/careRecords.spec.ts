@@ -9,6 +9,7 @@ import {
   restartOffline,
   SAMPLE_DOCUMENT,
   selectTab,
+  waitForOfflineCache,
 } from './support/actions';
 import { API_URL, APP_URL } from './support/addresses';
 import { expect, test } from './support/fixtures';
@@ -35,11 +36,7 @@ async function addYearlyVaccination(page, date) {
 }
 
 async function goOffline(page) {
-  await page.waitForFunction(() =>
-    ['documents', 'weights', 'open', 'done'].every((name) =>
-      Object.keys(localStorage).join().includes(name),
-    ),
-  );
+  await waitForOfflineCache(page);
   await page.context().setOffline(true);
   await page.getByRole('status').last().waitFor();
 }

@@ -3,7 +3,8 @@ openapi: 3.0.3
 info:
   title: Pawhail API
   version: 1.0.0
-  description: The API that the Pawhail app calls. The client generates record ids, and creating an id
+  description:
+    The API that the Pawhail app calls. The client generates record ids, and creating an id
     again returns the stored record. Another owner's record answers 404. Lengths count Unicode code
     points.
 
@@ -13,7 +14,7 @@ security:
 paths:
   /auth/code:
     post:
-      tags: [ auth ]
+      tags: [auth]
       operationId: requestSignInCode
       summary: Send a six-digit sign-in code by e-mail
       security: []
@@ -29,7 +30,7 @@ paths:
 
   /auth/verify:
     post:
-      tags: [ auth ]
+      tags: [auth]
       operationId: verifySignInCode
       summary: Exchange a sign-in code for a session
       security: []
@@ -48,7 +49,7 @@ paths:
 
   /auth/google:
     post:
-      tags: [ auth ]
+      tags: [auth]
       operationId: signInWithGoogle
       summary: Exchange a Google ID token for a session
       security: []
@@ -67,7 +68,7 @@ paths:
 
   /auth/session:
     delete:
-      tags: [ auth ]
+      tags: [auth]
       operationId: deleteSession
       summary: Sign out, revoking the session and its push token
       responses:
@@ -77,7 +78,7 @@ paths:
 
   /capabilities:
     get:
-      tags: [ account ]
+      tags: [account]
       operationId: getCapabilities
       summary: Get the configured alert channels and chip databases
       responses:
@@ -90,7 +91,7 @@ paths:
 
   /me:
     get:
-      tags: [ account ]
+      tags: [account]
       operationId: getUser
       summary: Get the signed-in user
       responses:
@@ -101,7 +102,7 @@ paths:
               schema: { $ref: '#/components/schemas/User' }
         default: { $ref: '#/components/responses/Problem' }
     patch:
-      tags: [ account ]
+      tags: [account]
       operationId: updateUser
       summary: Change the given settings
       requestBody:
@@ -117,7 +118,7 @@ paths:
               schema: { $ref: '#/components/schemas/User' }
         default: { $ref: '#/components/responses/Problem' }
     delete:
-      tags: [ account ]
+      tags: [account]
       operationId: deleteUser
       summary: Delete the account with all records and files
       responses:
@@ -127,7 +128,7 @@ paths:
 
   /me/phone/code:
     post:
-      tags: [ account ]
+      tags: [account]
       operationId: requestPhoneCode
       summary: Set the phone number and send it a verification code
       requestBody:
@@ -145,7 +146,7 @@ paths:
 
   /me/phone/verify:
     post:
-      tags: [ account ]
+      tags: [account]
       operationId: verifyPhoneCode
       summary: Verify the phone number
       requestBody:
@@ -163,7 +164,7 @@ paths:
 
   /me/device:
     put:
-      tags: [ account ]
+      tags: [account]
       operationId: registerDevice
       summary: Set this session's push token
       requestBody:
@@ -176,7 +177,7 @@ paths:
           description: Done
         default: { $ref: '#/components/responses/Problem' }
     delete:
-      tags: [ account ]
+      tags: [account]
       operationId: unregisterDevice
       summary: Delete this session's push token
       responses:
@@ -186,7 +187,7 @@ paths:
 
   /me/unread-counts:
     get:
-      tags: [ account ]
+      tags: [account]
       operationId: getUnreadCounts
       summary: Count unopened alerts and unread messages, each up to 100
       responses:
@@ -199,7 +200,7 @@ paths:
 
   /me/test-alert:
     post:
-      tags: [ account ]
+      tags: [account]
       operationId: sendTestAlert
       summary: Send a test alert on every enabled channel
       responses:
@@ -212,7 +213,7 @@ paths:
 
   /me/export:
     get:
-      tags: [ account ]
+      tags: [account]
       operationId: exportAccount
       summary: Download all records and files as a ZIP archive
       responses:
@@ -225,7 +226,7 @@ paths:
 
   /backup-contacts:
     get:
-      tags: [ account ]
+      tags: [account]
       operationId: listBackupContacts
       summary: List backup contacts, newest first
       parameters:
@@ -239,7 +240,7 @@ paths:
               schema: { $ref: '#/components/schemas/BackupContactPage' }
         default: { $ref: '#/components/responses/Problem' }
     post:
-      tags: [ account ]
+      tags: [account]
       operationId: createBackupContact
       summary: Invite a backup contact (at most three)
       requestBody:
@@ -259,7 +260,7 @@ paths:
     parameters:
       - $ref: '#/components/parameters/Id'
     delete:
-      tags: [ account ]
+      tags: [account]
       operationId: deleteBackupContact
       summary: Delete a backup contact
       responses:
@@ -269,7 +270,7 @@ paths:
 
   /pets:
     get:
-      tags: [ pets ]
+      tags: [pets]
       operationId: listPets
       summary: List pets, newest first
       parameters:
@@ -283,7 +284,7 @@ paths:
               schema: { $ref: '#/components/schemas/PetPage' }
         default: { $ref: '#/components/responses/Problem' }
     post:
-      tags: [ pets ]
+      tags: [pets]
       operationId: createPet
       summary: Create a pet
       requestBody:
@@ -303,7 +304,7 @@ paths:
     parameters:
       - $ref: '#/components/parameters/Id'
     get:
-      tags: [ pets ]
+      tags: [pets]
       operationId: getPet
       summary: Get a pet
       responses:
@@ -314,7 +315,7 @@ paths:
               schema: { $ref: '#/components/schemas/Pet' }
         default: { $ref: '#/components/responses/Problem' }
     patch:
-      tags: [ pets ]
+      tags: [pets]
       operationId: updatePet
       summary: Change the given fields of a pet
       requestBody:
@@ -330,7 +331,7 @@ paths:
               schema: { $ref: '#/components/schemas/Pet' }
         default: { $ref: '#/components/responses/Problem' }
     delete:
-      tags: [ pets ]
+      tags: [pets]
       operationId: deletePet
       summary: Delete a pet
       responses:
@@ -342,7 +343,7 @@ paths:
     parameters:
       - $ref: '#/components/parameters/Id'
     post:
-      tags: [ pets ]
+      tags: [pets]
       operationId: createPreviewLink
       summary: Get a link that previews the public page
       responses:
@@ -355,7 +356,7 @@ paths:
 
   /tags:
     get:
-      tags: [ tags ]
+      tags: [tags]
       operationId: listTags
       summary: List tags, newest first
       parameters:
@@ -370,7 +371,7 @@ paths:
               schema: { $ref: '#/components/schemas/TagPage' }
         default: { $ref: '#/components/responses/Problem' }
     post:
-      tags: [ tags ]
+      tags: [tags]
       operationId: createTag
       summary: Create a tag
       requestBody:
@@ -390,7 +391,7 @@ paths:
     parameters:
       - $ref: '#/components/parameters/Id'
     patch:
-      tags: [ tags ]
+      tags: [tags]
       operationId: updateTag
       summary: Change the given fields of a tag
       requestBody:
@@ -406,7 +407,7 @@ paths:
               schema: { $ref: '#/components/schemas/Tag' }
         default: { $ref: '#/components/responses/Problem' }
     delete:
-      tags: [ tags ]
+      tags: [tags]
       operationId: deleteTag
       summary: Remove a tag from its pet; the code stays deactivated
       responses:
@@ -416,7 +417,7 @@ paths:
 
   /scans:
     get:
-      tags: [ scans ]
+      tags: [scans]
       operationId: listScanEvents
       summary: List scan events, newest first
       parameters:
@@ -439,7 +440,7 @@ paths:
     parameters:
       - $ref: '#/components/parameters/Id'
     get:
-      tags: [ scans ]
+      tags: [scans]
       operationId: getScanEvent
       summary: Get a scan event with its messages and deliveries
       responses:
@@ -454,7 +455,7 @@ paths:
     parameters:
       - $ref: '#/components/parameters/Id'
     post:
-      tags: [ scans ]
+      tags: [scans]
       operationId: openScanEvent
       summary: Mark an alert as seen, which cancels its escalation
       requestBody:
@@ -471,7 +472,7 @@ paths:
     parameters:
       - $ref: '#/components/parameters/Id'
     post:
-      tags: [ scans ]
+      tags: [scans]
       operationId: createScanMessage
       summary: Reply to the finder
       requestBody:
@@ -489,7 +490,7 @@ paths:
 
   /chips:
     get:
-      tags: [ chips ]
+      tags: [chips]
       operationId: listMicrochips
       summary: List microchips, newest first
       parameters:
@@ -504,7 +505,7 @@ paths:
               schema: { $ref: '#/components/schemas/MicrochipPage' }
         default: { $ref: '#/components/responses/Problem' }
     post:
-      tags: [ chips ]
+      tags: [chips]
       operationId: createMicrochip
       summary: Create a microchip
       requestBody:
@@ -524,7 +525,7 @@ paths:
     parameters:
       - $ref: '#/components/parameters/Id'
     delete:
-      tags: [ chips ]
+      tags: [chips]
       operationId: deleteMicrochip
       summary: Delete a microchip
       responses:
@@ -536,7 +537,7 @@ paths:
     parameters:
       - $ref: '#/components/parameters/Id'
     post:
-      tags: [ chips ]
+      tags: [chips]
       operationId: retryChipSync
       summary: Restart the sync with one outside database
       requestBody:
@@ -551,7 +552,7 @@ paths:
 
   /files:
     post:
-      tags: [ files ]
+      tags: [files]
       operationId: uploadFile
       summary: Upload a file of up to 25 MB
       description: A file belongs to one document, photo or post. An unused file is deleted after 24 hours.
@@ -561,7 +562,7 @@ paths:
           multipart/form-data:
             schema:
               type: object
-              required: [ file ]
+              required: [file]
               properties:
                 file: { type: string, format: binary }
       responses:
@@ -574,7 +575,7 @@ paths:
 
   /files/{key}:
     get:
-      tags: [ files ]
+      tags: [files]
       operationId: downloadFile
       summary: Download one of the caller's files
       parameters:
@@ -596,7 +597,7 @@ paths:
 
   /documents:
     get:
-      tags: [ care ]
+      tags: [care]
       operationId: listDocuments
       summary: List documents, newest first
       parameters:
@@ -611,7 +612,7 @@ paths:
               schema: { $ref: '#/components/schemas/DocumentPage' }
         default: { $ref: '#/components/responses/Problem' }
     post:
-      tags: [ care ]
+      tags: [care]
       operationId: createDocument
       summary: Create a document
       requestBody:
@@ -631,7 +632,7 @@ paths:
     parameters:
       - $ref: '#/components/parameters/Id'
     patch:
-      tags: [ care ]
+      tags: [care]
       operationId: updateDocument
       summary: Change the given fields of a document
       requestBody:
@@ -647,7 +648,7 @@ paths:
               schema: { $ref: '#/components/schemas/Document' }
         default: { $ref: '#/components/responses/Problem' }
     delete:
-      tags: [ care ]
+      tags: [care]
       operationId: deleteDocument
       summary: Delete a document
       responses:
@@ -657,7 +658,7 @@ paths:
 
   /photos:
     get:
-      tags: [ care ]
+      tags: [care]
       operationId: listPhotos
       summary: List photos, newest first
       parameters:
@@ -672,7 +673,7 @@ paths:
               schema: { $ref: '#/components/schemas/PhotoPage' }
         default: { $ref: '#/components/responses/Problem' }
     post:
-      tags: [ care ]
+      tags: [care]
       operationId: createPhoto
       summary: Create a photo
       requestBody:
@@ -692,7 +693,7 @@ paths:
     parameters:
       - $ref: '#/components/parameters/Id'
     delete:
-      tags: [ care ]
+      tags: [care]
       operationId: deletePhoto
       summary: Delete a photo
       responses:
@@ -702,7 +703,7 @@ paths:
 
   /weights:
     get:
-      tags: [ care ]
+      tags: [care]
       operationId: listWeightEntries
       summary: List weight entries, latest date first
       parameters:
@@ -717,7 +718,7 @@ paths:
               schema: { $ref: '#/components/schemas/WeightEntryPage' }
         default: { $ref: '#/components/responses/Problem' }
     post:
-      tags: [ care ]
+      tags: [care]
       operationId: createWeightEntry
       summary: Create a weight entry
       requestBody:
@@ -737,7 +738,7 @@ paths:
     parameters:
       - $ref: '#/components/parameters/Id'
     patch:
-      tags: [ care ]
+      tags: [care]
       operationId: updateWeightEntry
       summary: Change the given fields of a weight entry
       requestBody:
@@ -753,7 +754,7 @@ paths:
               schema: { $ref: '#/components/schemas/WeightEntry' }
         default: { $ref: '#/components/responses/Problem' }
     delete:
-      tags: [ care ]
+      tags: [care]
       operationId: deleteWeightEntry
       summary: Delete a weight entry
       responses:
@@ -763,7 +764,7 @@ paths:
 
   /reminders:
     get:
-      tags: [ care ]
+      tags: [care]
       operationId: listReminders
       summary: List reminders, latest due first
       parameters:
@@ -781,7 +782,7 @@ paths:
               schema: { $ref: '#/components/schemas/ReminderPage' }
         default: { $ref: '#/components/responses/Problem' }
     post:
-      tags: [ care ]
+      tags: [care]
       operationId: createReminder
       summary: Create a reminder
       requestBody:
@@ -801,7 +802,7 @@ paths:
     parameters:
       - $ref: '#/components/parameters/Id'
     patch:
-      tags: [ care ]
+      tags: [care]
       operationId: updateReminder
       summary: Change the given fields of a reminder
       requestBody:
@@ -817,7 +818,7 @@ paths:
               schema: { $ref: '#/components/schemas/Reminder' }
         default: { $ref: '#/components/responses/Problem' }
     delete:
-      tags: [ care ]
+      tags: [care]
       operationId: deleteReminder
       summary: Delete a reminder
       responses:
@@ -829,7 +830,7 @@ paths:
     parameters:
       - $ref: '#/components/parameters/Id'
     post:
-      tags: [ care ]
+      tags: [care]
       operationId: completeReminder
       summary: Mark a reminder done and create its next occurrence, once
       requestBody:
@@ -847,7 +848,7 @@ paths:
 
   /posts:
     get:
-      tags: [ community ]
+      tags: [community]
       operationId: listPosts
       summary: List posts, newest first
       parameters:
@@ -864,7 +865,7 @@ paths:
               schema: { $ref: '#/components/schemas/PostPage' }
         default: { $ref: '#/components/responses/Problem' }
     post:
-      tags: [ community ]
+      tags: [community]
       operationId: createPost
       summary: Create a post
       requestBody:
@@ -884,7 +885,7 @@ paths:
     parameters:
       - $ref: '#/components/parameters/Id'
     get:
-      tags: [ community ]
+      tags: [community]
       operationId: getPost
       summary: Get a post
       responses:
@@ -895,7 +896,7 @@ paths:
               schema: { $ref: '#/components/schemas/Post' }
         default: { $ref: '#/components/responses/Problem' }
     delete:
-      tags: [ community ]
+      tags: [community]
       operationId: deletePost
       summary: Delete a post
       responses:
@@ -907,7 +908,7 @@ paths:
     parameters:
       - $ref: '#/components/parameters/Id'
     get:
-      tags: [ community ]
+      tags: [community]
       operationId: downloadPostPhoto
       summary: Download a post's photo
       responses:
@@ -922,7 +923,7 @@ paths:
     parameters:
       - $ref: '#/components/parameters/Id'
     get:
-      tags: [ community ]
+      tags: [community]
       operationId: listComments
       summary: List comments, newest first
       parameters:
@@ -936,7 +937,7 @@ paths:
               schema: { $ref: '#/components/schemas/CommentPage' }
         default: { $ref: '#/components/responses/Problem' }
     post:
-      tags: [ community ]
+      tags: [community]
       operationId: createComment
       summary: Comment on a post
       requestBody:
@@ -956,7 +957,7 @@ paths:
     parameters:
       - $ref: '#/components/parameters/Id'
     delete:
-      tags: [ community ]
+      tags: [community]
       operationId: deleteComment
       summary: Delete a comment
       responses:
@@ -968,7 +969,7 @@ paths:
     parameters:
       - $ref: '#/components/parameters/UserId'
     get:
-      tags: [ community ]
+      tags: [community]
       operationId: getOwnerCard
       summary: Get an owner's public card
       responses:
@@ -981,7 +982,7 @@ paths:
 
   /conversations:
     get:
-      tags: [ community ]
+      tags: [community]
       operationId: listConversations
       summary: List conversations, latest message first
       parameters:
@@ -999,7 +1000,7 @@ paths:
     parameters:
       - $ref: '#/components/parameters/UserId'
     post:
-      tags: [ community ]
+      tags: [community]
       operationId: markConversationRead
       summary: Mark the messages from one owner as read
       requestBody:
@@ -1014,7 +1015,7 @@ paths:
 
   /messages:
     get:
-      tags: [ community ]
+      tags: [community]
       operationId: listMessages
       summary: List the caller's messages, newest first
       parameters:
@@ -1031,7 +1032,7 @@ paths:
               schema: { $ref: '#/components/schemas/MessagePage' }
         default: { $ref: '#/components/responses/Problem' }
     post:
-      tags: [ community ]
+      tags: [community]
       operationId: createMessage
       summary: Send a message to another owner
       requestBody:
@@ -1049,7 +1050,7 @@ paths:
 
   /blocks:
     get:
-      tags: [ community ]
+      tags: [community]
       operationId: listBlockedOwners
       summary: List the owners whom the caller has blocked
       parameters:
@@ -1067,7 +1068,7 @@ paths:
     parameters:
       - $ref: '#/components/parameters/UserId'
     put:
-      tags: [ community ]
+      tags: [community]
       operationId: blockOwner
       summary: Block an owner, in both directions
       responses:
@@ -1075,7 +1076,7 @@ paths:
           description: Done
         default: { $ref: '#/components/responses/Problem' }
     delete:
-      tags: [ community ]
+      tags: [community]
       operationId: unblockOwner
       summary: Unblock an owner
       responses:
@@ -1085,7 +1086,7 @@ paths:
 
   /reports:
     post:
-      tags: [ community ]
+      tags: [community]
       operationId: createReport
       summary: Report a user, post or comment to the operator
       requestBody:
@@ -1139,7 +1140,7 @@ components:
     Problem:
       type: object
       description: RFC 9457 problem details.
-      required: [ type, title, status, code, detail ]
+      required: [type, title, status, code, detail]
       properties:
         type: { type: string }
         title: { type: string }
@@ -1174,12 +1175,12 @@ components:
           blocked,
           backup_contact_limit,
           backup_contact_duplicate,
-          sms_unavailable
+          sms_unavailable,
         ]
 
     FieldError:
       type: object
-      required: [ field, code ]
+      required: [field, code]
       properties:
         field: { type: string, description: 'Dotted path, such as `contact.phone`.' }
         code: { $ref: '#/components/schemas/FieldErrorCode' }
@@ -1200,29 +1201,29 @@ components:
           chip_digit_extra,
           chip_rounded,
           chip_invalid_length,
-          chip_invalid_character
+          chip_invalid_character,
         ]
 
     Locale:
       type: string
-      enum: [ en, es ]
+      enum: [en, es]
 
     WeightUnit:
       type: string
-      enum: [ kg, lb ]
+      enum: [kg, lb]
 
     Channel:
       type: string
-      enum: [ push, sms, email ]
+      enum: [push, sms, email]
 
     Platform:
       type: string
-      enum: [ ios, android ]
+      enum: [ios, android]
 
     SignInCodeRequest:
       type: object
       additionalProperties: false
-      required: [ email ]
+      required: [email]
       properties:
         email: { type: string, maxLength: 320 }
         locale: { $ref: '#/components/schemas/Locale' }
@@ -1231,7 +1232,7 @@ components:
       type: object
       description: '`locale` and `units` apply to a new account only.'
       additionalProperties: false
-      required: [ email, code ]
+      required: [email, code]
       properties:
         email: { type: string, maxLength: 320 }
         code: { type: string, maxLength: 32 }
@@ -1242,7 +1243,7 @@ components:
       type: object
       description: '`locale` and `units` apply to a new account only.'
       additionalProperties: false
-      required: [ idToken ]
+      required: [idToken]
       properties:
         idToken: { type: string, maxLength: 8192 }
         locale: { $ref: '#/components/schemas/Locale' }
@@ -1250,7 +1251,7 @@ components:
 
     Session:
       type: object
-      required: [ token, user ]
+      required: [token, user]
       properties:
         token: { type: string }
         user: { $ref: '#/components/schemas/User' }
@@ -1269,7 +1270,7 @@ components:
           pushEnabled,
           smsEnabled,
           contactsConfirmedAt,
-          createdAt
+          createdAt,
         ]
       properties:
         id: { type: string, format: uuid }
@@ -1298,35 +1299,35 @@ components:
     PhoneCodeRequest:
       type: object
       additionalProperties: false
-      required: [ phone ]
+      required: [phone]
       properties:
         phone: { type: string, maxLength: 40 }
 
     PhoneVerification:
       type: object
       additionalProperties: false
-      required: [ code ]
+      required: [code]
       properties:
         code: { type: string, maxLength: 32 }
 
     DeviceRegistration:
       type: object
       additionalProperties: false
-      required: [ token, platform ]
+      required: [token, platform]
       properties:
         token: { type: string, maxLength: 1024, description: APNs or FCM device token. }
         platform: { $ref: '#/components/schemas/Platform' }
 
     UnreadCounts:
       type: object
-      required: [ alerts, messages ]
+      required: [alerts, messages]
       properties:
         alerts: { type: integer }
         messages: { type: integer }
 
     TestAlert:
       type: object
-      required: [ channels ]
+      required: [channels]
       properties:
         channels:
           type: array
@@ -1337,7 +1338,7 @@ components:
     Capabilities:
       type: object
       description: What the operator has configured.
-      required: [ pushAvailable, smsAvailable, supportEmail, chipDatabases ]
+      required: [pushAvailable, smsAvailable, supportEmail, chipDatabases]
       properties:
         pushAvailable: { type: boolean }
         smsAvailable: { type: boolean }
@@ -1346,11 +1347,11 @@ components:
 
     BackupContactState:
       type: string
-      enum: [ pending, confirmed, opted_out ]
+      enum: [pending, confirmed, opted_out]
 
     BackupContact:
       type: object
-      required: [ id, name, channel, address, state, createdAt ]
+      required: [id, name, channel, address, state, createdAt]
       properties:
         id: { type: string, format: uuid }
         name: { type: string }
@@ -1362,7 +1363,7 @@ components:
     BackupContactCreate:
       type: object
       additionalProperties: false
-      required: [ id, name, address ]
+      required: [id, name, address]
       properties:
         id: { type: string, format: uuid }
         name: { type: string, maxLength: 50 }
@@ -1373,34 +1374,34 @@ components:
 
     BackupContactPage:
       type: object
-      required: [ items, nextCursor ]
+      required: [items, nextCursor]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/BackupContact' } }
         nextCursor: { type: string, nullable: true }
 
     Species:
       type: string
-      enum: [ dog, cat, bird, rabbit, other ]
+      enum: [dog, cat, bird, rabbit, other]
 
     Sex:
       type: string
-      enum: [ male, female ]
+      enum: [male, female]
 
     PetStatus:
       type: string
-      enum: [ safe, lost ]
+      enum: [safe, lost]
 
     PublicField:
       type: string
-      enum: [ species, breed, sex, birthDate, colour, medicalNotes ]
+      enum: [species, breed, sex, birthDate, colour, medicalNotes]
 
     CareFlag:
       type: string
-      enum: [ needsMedicine, doNotChase, deaf, blind, friendly, mayBite ]
+      enum: [needsMedicine, doNotChase, deaf, blind, friendly, mayBite]
 
     ContactCard:
       type: object
-      required: [ phone, email, showPhone, showEmail ]
+      required: [phone, email, showPhone, showEmail]
       properties:
         phone: { type: string, nullable: true }
         email: { type: string, nullable: true }
@@ -1419,7 +1420,7 @@ components:
     LostDetails:
       type: object
       description: Public while the pet is lost, and cleared when it is found.
-      required: [ lastSeen, note, showPhone, showMedicalNotes ]
+      required: [lastSeen, note, showPhone, showMedicalNotes]
       properties:
         lastSeen: { type: string, nullable: true }
         note: { type: string, nullable: true }
@@ -1457,7 +1458,7 @@ components:
           coverPhotoId,
           contact,
           createdAt,
-          updatedAt
+          updatedAt,
         ]
       properties:
         id: { type: string, format: uuid }
@@ -1466,7 +1467,7 @@ components:
         name: { type: string }
         species: { $ref: '#/components/schemas/Species' }
         breed: { type: string, nullable: true }
-        sex: { allOf: [ { $ref: '#/components/schemas/Sex' } ], nullable: true }
+        sex: { allOf: [{ $ref: '#/components/schemas/Sex' }], nullable: true }
         birthDate: { type: string, format: date, x-go-type: string, nullable: true }
         colour: { type: string, nullable: true }
         medicalNotes: { type: string, nullable: true }
@@ -1483,13 +1484,13 @@ components:
     PetCreate:
       type: object
       additionalProperties: false
-      required: [ id, name ]
+      required: [id, name]
       properties:
         id: { type: string, format: uuid }
         name: { type: string, maxLength: 60 }
         species: { $ref: '#/components/schemas/Species' }
         breed: { type: string, maxLength: 60, nullable: true }
-        sex: { allOf: [ { $ref: '#/components/schemas/Sex' } ], nullable: true }
+        sex: { allOf: [{ $ref: '#/components/schemas/Sex' }], nullable: true }
         birthDate: { type: string, format: date, x-go-type: string, nullable: true }
         colour: { type: string, maxLength: 60, nullable: true }
         medicalNotes: { type: string, maxLength: 1000, nullable: true }
@@ -1513,7 +1514,7 @@ components:
         name: { type: string, maxLength: 60 }
         species: { $ref: '#/components/schemas/Species' }
         breed: { type: string, maxLength: 60, nullable: true }
-        sex: { allOf: [ { $ref: '#/components/schemas/Sex' } ], nullable: true }
+        sex: { allOf: [{ $ref: '#/components/schemas/Sex' }], nullable: true }
         birthDate: { type: string, format: date, x-go-type: string, nullable: true }
         colour: { type: string, maxLength: 60, nullable: true }
         medicalNotes: { type: string, maxLength: 1000, nullable: true }
@@ -1534,14 +1535,14 @@ components:
 
     PetPage:
       type: object
-      required: [ items, nextCursor ]
+      required: [items, nextCursor]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Pet' } }
         nextCursor: { type: string, nullable: true }
 
     PreviewLink:
       type: object
-      required: [ url ]
+      required: [url]
       properties:
         url:
           type: string
@@ -1549,28 +1550,16 @@ components:
 
     TagState:
       type: string
-      enum: [ active, deactivated ]
+      enum: [active, deactivated]
 
     TagColour:
       type: string
-      enum: [ teal, charcoal, amber, violet, rose ]
+      enum: [teal, charcoal, amber, violet, rose]
 
     Tag:
       type: object
       required:
-        [
-          id,
-          petId,
-          code,
-          url,
-          state,
-          label,
-          colour,
-          caption,
-          scanCount,
-          lastScannedAt,
-          createdAt
-        ]
+        [id, petId, code, url, state, label, colour, caption, scanCount, lastScannedAt, createdAt]
       properties:
         id: { type: string, format: uuid }
         petId: { type: string, format: uuid }
@@ -1587,7 +1576,7 @@ components:
     TagCreate:
       type: object
       additionalProperties: false
-      required: [ id, petId ]
+      required: [id, petId]
       properties:
         id: { type: string, format: uuid }
         petId: { type: string, format: uuid }
@@ -1613,14 +1602,14 @@ components:
 
     TagPage:
       type: object
-      required: [ items, nextCursor ]
+      required: [items, nextCursor]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Tag' } }
         nextCursor: { type: string, nullable: true }
 
     ScanSource:
       type: string
-      enum: [ tag, chip, web ]
+      enum: [tag, chip, web]
 
     ScanEvent:
       type: object
@@ -1639,7 +1628,7 @@ components:
           finderPhone,
           reportedFoundAt,
           lastActivityAt,
-          openedAt
+          openedAt,
         ]
       properties:
         id: { type: string, format: uuid }
@@ -1666,7 +1655,7 @@ components:
 
     ScanEventPage:
       type: object
-      required: [ items, nextCursor ]
+      required: [items, nextCursor]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/ScanEvent' } }
         nextCursor: { type: string, nullable: true }
@@ -1674,7 +1663,7 @@ components:
     ScanEventDetail:
       type: object
       description: Messages and deliveries are oldest first.
-      required: [ event, messages, deliveries ]
+      required: [event, messages, deliveries]
       properties:
         event: { $ref: '#/components/schemas/ScanEvent' }
         messages: { type: array, items: { $ref: '#/components/schemas/ScanMessage' } }
@@ -1683,7 +1672,7 @@ components:
     ScanEventOpen:
       type: object
       additionalProperties: false
-      required: [ lastActivityAt ]
+      required: [lastActivityAt]
       properties:
         lastActivityAt:
           type: string
@@ -1692,11 +1681,11 @@ components:
 
     MessageSender:
       type: string
-      enum: [ finder, owner ]
+      enum: [finder, owner]
 
     ScanMessage:
       type: object
-      required: [ id, sender, text, createdAt, readAt ]
+      required: [id, sender, text, createdAt, readAt]
       properties:
         id: { type: string, format: uuid }
         sender: { $ref: '#/components/schemas/MessageSender' }
@@ -1707,7 +1696,7 @@ components:
     ScanMessageCreate:
       type: object
       additionalProperties: false
-      required: [ id, text ]
+      required: [id, text]
       properties:
         id: { type: string, format: uuid }
         text: { type: string, maxLength: 1000 }
@@ -1715,11 +1704,11 @@ components:
     DeliveryState:
       type: string
       description: '`limited` is over the SMS limit; `unavailable` has no gateway.'
-      enum: [ pending, sent, failed, limited, unavailable ]
+      enum: [pending, sent, failed, limited, unavailable]
 
     Delivery:
       type: object
-      required: [ id, channel, state, backupContactName, attemptCount, createdAt ]
+      required: [id, channel, state, backupContactName, attemptCount, createdAt]
       properties:
         id: { type: string, format: uuid }
         channel: { $ref: '#/components/schemas/Channel' }
@@ -1749,16 +1738,16 @@ components:
           peeva,
           fi,
           save_this_life,
-          other
+          other,
         ]
 
     ChipSyncState:
       type: string
-      enum: [ pending, synced, failed ]
+      enum: [pending, synced, failed]
 
     ChipSync:
       type: object
-      required: [ database, state, lastAttempt, nextAttempt, error ]
+      required: [database, state, lastAttempt, nextAttempt, error]
       properties:
         database: { type: string }
         state: { $ref: '#/components/schemas/ChipSyncState' }
@@ -1768,7 +1757,7 @@ components:
 
     Microchip:
       type: object
-      required: [ id, petId, number, brand, registeredAt, syncs ]
+      required: [id, petId, number, brand, registeredAt, syncs]
       properties:
         id: { type: string, format: uuid }
         petId: { type: string, format: uuid }
@@ -1780,7 +1769,7 @@ components:
     MicrochipCreate:
       type: object
       additionalProperties: false
-      required: [ id, petId, number, brand ]
+      required: [id, petId, number, brand]
       properties:
         id: { type: string, format: uuid }
         petId: { type: string, format: uuid }
@@ -1789,7 +1778,7 @@ components:
 
     MicrochipPage:
       type: object
-      required: [ items, nextCursor ]
+      required: [items, nextCursor]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Microchip' } }
         nextCursor: { type: string, nullable: true }
@@ -1797,13 +1786,13 @@ components:
     ChipSyncRetry:
       type: object
       additionalProperties: false
-      required: [ database ]
+      required: [database]
       properties:
         database: { type: string, maxLength: 100 }
 
     StoredFile:
       type: object
-      required: [ objectKey, mime, sizeBytes ]
+      required: [objectKey, mime, sizeBytes]
       properties:
         objectKey: { type: string }
         mime: { type: string }
@@ -1811,7 +1800,7 @@ components:
 
     Document:
       type: object
-      required: [ id, petId, title, mime, extension, objectKey, sizeBytes, createdAt ]
+      required: [id, petId, title, mime, extension, objectKey, sizeBytes, createdAt]
       properties:
         id: { type: string, format: uuid }
         petId: { type: string, format: uuid }
@@ -1827,7 +1816,7 @@ components:
     DocumentCreate:
       type: object
       additionalProperties: false
-      required: [ id, petId, objectKey, title ]
+      required: [id, petId, objectKey, title]
       properties:
         id: { type: string, format: uuid }
         petId: { type: string, format: uuid }
@@ -1837,20 +1826,20 @@ components:
     DocumentUpdate:
       type: object
       additionalProperties: false
-      required: [ title ]
+      required: [title]
       properties:
         title: { type: string, maxLength: 120 }
 
     DocumentPage:
       type: object
-      required: [ items, nextCursor ]
+      required: [items, nextCursor]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Document' } }
         nextCursor: { type: string, nullable: true }
 
     Photo:
       type: object
-      required: [ id, petId, objectKey, width, height, createdAt ]
+      required: [id, petId, objectKey, width, height, createdAt]
       properties:
         id: { type: string, format: uuid }
         petId: { type: string, format: uuid }
@@ -1862,7 +1851,7 @@ components:
     PhotoCreate:
       type: object
       additionalProperties: false
-      required: [ id, petId, objectKey ]
+      required: [id, petId, objectKey]
       properties:
         id: { type: string, format: uuid }
         petId: { type: string, format: uuid }
@@ -1871,14 +1860,14 @@ components:
 
     PhotoPage:
       type: object
-      required: [ items, nextCursor ]
+      required: [items, nextCursor]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Photo' } }
         nextCursor: { type: string, nullable: true }
 
     WeightEntry:
       type: object
-      required: [ id, petId, kg, enteredValue, enteredUnit, measuredOn, createdAt ]
+      required: [id, petId, kg, enteredValue, enteredUnit, measuredOn, createdAt]
       properties:
         id: { type: string, format: uuid }
         petId: { type: string, format: uuid }
@@ -1891,7 +1880,7 @@ components:
     WeightEntryCreate:
       type: object
       additionalProperties: false
-      required: [ id, petId, enteredValue, enteredUnit, measuredOn ]
+      required: [id, petId, enteredValue, enteredUnit, measuredOn]
       properties:
         id: { type: string, format: uuid }
         petId: { type: string, format: uuid }
@@ -1915,26 +1904,26 @@ components:
 
     WeightEntryPage:
       type: object
-      required: [ items, nextCursor ]
+      required: [items, nextCursor]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/WeightEntry' } }
         nextCursor: { type: string, nullable: true }
 
     ReminderType:
       type: string
-      enum: [ vet, vaccination, medication, other ]
+      enum: [vet, vaccination, medication, other]
 
     Repeat:
       type: string
-      enum: [ none, daily, weekly, monthly, yearly ]
+      enum: [none, daily, weekly, monthly, yearly]
 
     ReminderState:
       type: string
-      enum: [ scheduled, done, missed ]
+      enum: [scheduled, done, missed]
 
     Reminder:
       type: object
-      required: [ id, petId, title, type, dueAt, timeZone, repeat, seriesStartAt, state, completedAt ]
+      required: [id, petId, title, type, dueAt, timeZone, repeat, seriesStartAt, state, completedAt]
       properties:
         id: { type: string, format: uuid }
         petId: { type: string, format: uuid }
@@ -1953,7 +1942,7 @@ components:
     ReminderCreate:
       type: object
       additionalProperties: false
-      required: [ id, petId, title, type, dueAt, timeZone, repeat ]
+      required: [id, petId, title, type, dueAt, timeZone, repeat]
       properties:
         id: { type: string, format: uuid }
         petId: { type: string, format: uuid }
@@ -1975,7 +1964,7 @@ components:
 
     ReminderPage:
       type: object
-      required: [ items, nextCursor ]
+      required: [items, nextCursor]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Reminder' } }
         nextCursor: { type: string, nullable: true }
@@ -1983,7 +1972,7 @@ components:
     ReminderCompletion:
       type: object
       additionalProperties: false
-      required: [ nextId, completedAt ]
+      required: [nextId, completedAt]
       properties:
         nextId:
           type: string
@@ -1993,7 +1982,7 @@ components:
 
     OwnerCard:
       type: object
-      required: [ id, displayName, memberSince ]
+      required: [id, displayName, memberSince]
       properties:
         id: { type: string, format: uuid }
         displayName: { type: string }
@@ -2001,14 +1990,14 @@ components:
 
     OwnerCardPage:
       type: object
-      required: [ items, nextCursor ]
+      required: [items, nextCursor]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/OwnerCard' } }
         nextCursor: { type: string, nullable: true }
 
     PostPet:
       type: object
-      required: [ name, status, url ]
+      required: [name, status, url]
       properties:
         name: { type: string }
         status: { $ref: '#/components/schemas/PetStatus' }
@@ -2019,20 +2008,20 @@ components:
 
     Post:
       type: object
-      required: [ id, author, text, photoPath, pet, commentCount, createdAt ]
+      required: [id, author, text, photoPath, pet, commentCount, createdAt]
       properties:
         id: { type: string, format: uuid }
         author: { $ref: '#/components/schemas/OwnerCard' }
         text: { type: string }
         photoPath: { type: string, nullable: true, description: API path of the photo. }
-        pet: { allOf: [ { $ref: '#/components/schemas/PostPet' } ], nullable: true }
+        pet: { allOf: [{ $ref: '#/components/schemas/PostPet' }], nullable: true }
         commentCount: { type: integer }
         createdAt: { type: string, format: date-time }
 
     PostCreate:
       type: object
       additionalProperties: false
-      required: [ id, text ]
+      required: [id, text]
       properties:
         id: { type: string, format: uuid }
         text: { type: string, maxLength: 2000 }
@@ -2044,14 +2033,14 @@ components:
 
     PostPage:
       type: object
-      required: [ items, nextCursor ]
+      required: [items, nextCursor]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Post' } }
         nextCursor: { type: string, nullable: true }
 
     Comment:
       type: object
-      required: [ id, postId, author, text, createdAt ]
+      required: [id, postId, author, text, createdAt]
       properties:
         id: { type: string, format: uuid }
         postId: { type: string, format: uuid }
@@ -2062,21 +2051,21 @@ components:
     CommentCreate:
       type: object
       additionalProperties: false
-      required: [ id, text ]
+      required: [id, text]
       properties:
         id: { type: string, format: uuid }
         text: { type: string, maxLength: 2000 }
 
     CommentPage:
       type: object
-      required: [ items, nextCursor ]
+      required: [items, nextCursor]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Comment' } }
         nextCursor: { type: string, nullable: true }
 
     Message:
       type: object
-      required: [ id, fromId, toId, text, read, createdAt ]
+      required: [id, fromId, toId, text, read, createdAt]
       properties:
         id: { type: string, format: uuid }
         fromId: { type: string, format: uuid }
@@ -2088,7 +2077,7 @@ components:
     MessageCreate:
       type: object
       additionalProperties: false
-      required: [ id, toId, text ]
+      required: [id, toId, text]
       properties:
         id: { type: string, format: uuid }
         toId: { type: string, format: uuid }
@@ -2096,14 +2085,14 @@ components:
 
     MessagePage:
       type: object
-      required: [ items, nextCursor ]
+      required: [items, nextCursor]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Message' } }
         nextCursor: { type: string, nullable: true }
 
     Conversation:
       type: object
-      required: [ peer, lastMessage, unreadCount ]
+      required: [peer, lastMessage, unreadCount]
       properties:
         peer: { $ref: '#/components/schemas/OwnerCard' }
         lastMessage: { $ref: '#/components/schemas/Message' }
@@ -2111,7 +2100,7 @@ components:
 
     ConversationPage:
       type: object
-      required: [ items, nextCursor ]
+      required: [items, nextCursor]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Conversation' } }
         nextCursor: { type: string, nullable: true }
@@ -2119,7 +2108,7 @@ components:
     ConversationRead:
       type: object
       additionalProperties: false
-      required: [ until ]
+      required: [until]
       properties:
         until:
           type: string
@@ -2128,16 +2117,16 @@ components:
 
     ReportTargetType:
       type: string
-      enum: [ user, post, comment ]
+      enum: [user, post, comment]
 
     ReportReason:
       type: string
-      enum: [ spam, scam, harassment, animal_harm, other ]
+      enum: [spam, scam, harassment, animal_harm, other]
 
     ReportCreate:
       type: object
       additionalProperties: false
-      required: [ id, targetType, targetId, reason ]
+      required: [id, targetType, targetId, reason]
       properties:
         id: { type: string, format: uuid }
         targetType: { $ref: '#/components/schemas/ReportTargetType' }

@@ -85,3 +85,12 @@ export async function readInvitationUrl(address) {
   await expect.poll(() => listDeliveries(address)).toHaveLength(1);
   return (await listDeliveries(address))[0].body.match(/http\S+/)[0];
 }
+
+/** Waits until the app has stored the lists that it prefetches. */
+export function waitForOfflineCache(page) {
+  const queryNames = ['user', 'pets', 'documents', 'weights', 'open', 'done', 'scans'];
+  return page.waitForFunction(
+    (names) => names.every((name) => Object.keys(localStorage).join().includes(`"${name}"`)),
+    queryNames,
+  );
+}

@@ -6,6 +6,7 @@ import {
   restartOffline,
   SAMPLE_DOCUMENT,
   selectTab,
+  waitForOfflineCache,
 } from './actions';
 import { API_URL, APP_URL } from './addresses';
 import { createEmailAddress, Owner } from './Owner';
@@ -68,7 +69,7 @@ export const LONG_PET = {
 const queueOfflineDocument = continueScene(
   showNewPet('/documents', {}, 'documents.add'),
   async (page, { translate }) => {
-    await page.waitForLoadState('networkidle');
+    await waitForOfflineCache(page);
     await page.context().setOffline(true);
     await chooseFiles(page, new RegExp(translate('documents.chooseFile')), SAMPLE_DOCUMENT);
     await pressButton(page, translate('common.save'));

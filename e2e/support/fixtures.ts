@@ -6,6 +6,7 @@ import { Owner } from './Owner';
 export const expect = baseExpect;
 
 export const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
   owner: async ({}, provide) => provide(await Owner.createAccount()),
 
   /** Opens a URL in a browser with cookies and storage of its own. */
