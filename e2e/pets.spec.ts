@@ -124,6 +124,17 @@ test('a deactivated tag says that it is inactive', async ({ openApp, openBrowser
   await expect(getVisibleText(await openBrowser(tag.url), 'This tag is inactive')).toBeVisible();
 });
 
+test('links a blank tag by its typed code', async ({ openApp, openBrowser, owner }) => {
+  const { url } = await fetch(`${API_URL}/dev/blank-tag`);
+  const page = await openApp(owner, `/pets/${(await owner.createPet()).id}/link-tag`);
+
+  await fillField(page, 'Tag code', url.slice(-10).toLowerCase());
+  await pressButton(page, 'Link tag');
+  await getVisibleText(page, 'Active').waitFor();
+
+  await expect(getVisibleText(await openBrowser(url), 'Hi, I’m Biscuit')).toBeVisible();
+});
+
 test('deletes a pet', async ({ openApp, owner }) => {
   await owner.createPet();
   const page = await openApp(owner);

@@ -56,6 +56,19 @@ test('recovers a lost pet from poster to reunion', async ({ openApp, openBrowser
   });
 });
 
+test('keeps the search checklist’s ticks across a restart', async ({ openApp, owner }) => {
+  const page = await openApp(
+    owner,
+    `/pets/${(await owner.createPet({ status: 'lost' })).id}/search`,
+  );
+  const step = page.getByRole('checkbox', { name: /^Ask your neighbours/ });
+  await step.click();
+
+  await page.reload();
+
+  await expect(step).toBeChecked();
+});
+
 test('posts a lost pet to the community with one tap', async ({ openApp, owner }) => {
   const pet = await owner.createPet({ status: 'lost' });
   const page = await openApp(owner, `/pets/${pet.id}/search`);

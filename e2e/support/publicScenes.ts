@@ -58,6 +58,15 @@ export const PUBLIC_SCENES = {
     await owner.sendRequest('DELETE', `/tags/${tag.id}`);
     await page.reload();
   }),
+  'web-tag-blank': showPath('/dev/blank-tag'),
+  'web-rate-limited': async ({ openPage }) => {
+    const page = await openPage(API_URL);
+    // The dev server trusts this header, so the other scenes keep their own lookup limit.
+    await page.context().setExtraHTTPHeaders({ 'X-Forwarded-For': '127.0.0.2' });
+    for (let index = 0; index < 220; index += 1) await page.request.get(`${API_URL}/lookup?chip=1`);
+    await page.goto(`${API_URL}/lookup?chip=1`);
+    return page;
+  },
   'web-tag-unknown': showPath('/p/2222222222'),
   'web-lookup': showPath('/'),
   'web-lookup-malformed': showPath('/lookup?chip=98512001808890'),

@@ -47,7 +47,7 @@ function overrideUserLocale(page, locale) {
   });
 }
 
-function waitForIdleDocument(page) {
+export function waitForIdleDocument(page) {
   return page.evaluate(
     (durationMs) =>
       new Promise((resolve) => {

@@ -28,6 +28,7 @@ func newDevelopmentHandler(application *app.App, gateway *fake.Gateway) http.Han
 	engine := gin.New()
 	engine.GET("/dev/deliveries", func(c *gin.Context) { showDeliveries(c, gateway) })
 	engine.POST("/dev/sessions", func(c *gin.Context) { createTestSession(c, application.Service) })
+	engine.GET("/dev/blank-tag", func(c *gin.Context) { redirectToBlankTag(c, application.Service) })
 
 	mux := http.NewServeMux()
 	mux.Handle("/dev/", engine)
@@ -61,6 +62,16 @@ func createTestSession(c *gin.Context, useCases *service.Service) {
 		return
 	}
 	c.JSON(http.StatusOK, gin.H{"token": token, "userId": user.ID})
+}
+
+// redirectToBlankTag creates a blank tag and opens its page, whose URL the app can link.
+func redirectToBlankTag(c *gin.Context, useCases *service.Service) {
+	tags, err := useCases.Store.CreateBlankTags(c.Request.Context(), 1)
+	if err != nil {
+		c.String(http.StatusInternalServerError, "create blank tag: %v", err)
+		return
+	}
+	c.Redirect(http.StatusSeeOther, useCases.BuildProfileURL(tags[0].Code))
 }
 
 // fakeGoogleVerifier accepts the one token that the browser preview's Google adapter returns.

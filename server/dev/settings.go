@@ -47,6 +47,7 @@ func prepareSettings(ctx context.Context, temporaryDatabase string) (config.Conf
 		JWTSecret:              "development",
 		SupportEmail:           "support@example.com",
 		PhoneRegion:            "US",
+		TrustedProxies:         []string{"127.0.0.1"},
 		WorkerEnabled:          true,
 	}, nil
 }

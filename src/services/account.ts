@@ -19,6 +19,8 @@ export interface Account extends StoredSession {
   queryClient: QueryClient;
   outbox: Outbox;
   files: FileAdapter;
+  /** All of this user's AsyncStorage entries. */
+  storage: ScopedStorage;
   notificationScheduler: NotificationScheduler;
   /** Stops all activity and keeps the stored data for this user's next session. */
   closeAccount: () => void;
@@ -45,6 +47,7 @@ export async function openAccount(
   });
 
   const storagePrefix = `pawhail/${userId}/`;
+  const storage = new ScopedStorage(storagePrefix);
   const queryClient = createQueryClient();
   const store = new MutationStore(new ScopedStorage(`${storagePrefix}mutations/`));
   const [cache] = await Promise.all([
@@ -71,7 +74,7 @@ export async function openAccount(
     await endSession(secureStorage, false);
     await cache.waitForWrites();
     await Promise.all([
-      new ScopedStorage(storagePrefix).removeAllItems(),
+      storage.removeAllItems(),
       files.deleteDirectory(userId),
       notificationScheduler.replaceSchedule([]),
     ]);
@@ -83,6 +86,7 @@ export async function openAccount(
     queryClient,
     outbox,
     files,
+    storage,
     notificationScheduler,
     closeAccount,
     eraseLocalData,

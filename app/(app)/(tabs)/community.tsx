@@ -52,7 +52,7 @@ export default function CommunityRoute(): ReactNode {
           />
         )}
       </QueryContent>
-      <ComposeButton />
+      {query.data?.length !== 0 && <ComposeButton />}
     </Screen>
   );
 }

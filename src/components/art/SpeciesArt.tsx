@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { SvgXml } from 'react-native-svg';
+import { parse, SvgAst } from 'react-native-svg';
 
-import type { Species } from '@/contract/api.gen';
+import { type Species, speciesValues } from '@/contract/api.gen';
 import { SPECIES_ART } from '@/design/art.gen';
 import { RADII, SPECIES_COLORS } from '@/design/tokens';
+
+/** Parsed once, because a list shows the same picture in every row. */
+const PARSED_ART = new Map(speciesValues.map((species) => [species, parse(SPECIES_ART[species])]));
 
 interface SpeciesArtProps {
   species: Species;
@@ -23,7 +26,10 @@ export function SpeciesArt({ species, size, style }: SpeciesArtProps): ReactNode
         style,
       ]}
     >
-      <SvgXml xml={SPECIES_ART[species]} width={size * 0.72} height={size * 0.72} />
+      <SvgAst
+        ast={PARSED_ART.get(species) ?? null}
+        override={{ width: size * 0.72, height: size * 0.72 }}
+      />
     </View>
   );
 }

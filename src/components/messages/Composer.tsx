@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions } from 'react-native';
 
 import { useInputStyle } from '@/components/forms/useInputStyle';
 import { AppText } from '@/components/ui/AppText';
@@ -25,6 +25,7 @@ export function Composer({ label, maxLength, buildMutation }: ComposerProps): Re
   const { t } = useTranslation();
   const colors = useColors();
   const { outbox } = useAccount();
+  const { fontScale } = useWindowDimensions();
   const [text, setText] = useState('');
   const parsedText = buildTextSchema(maxLength).safeParse(text);
   const inputStyle = useInputStyle(!parsedText.success);
@@ -49,7 +50,11 @@ export function Composer({ label, maxLength, buildMutation }: ComposerProps): Re
           multiline
           value={text}
           onChangeText={setText}
-          style={[inputStyle, styles.input, text === '' && styles.emptyInput]}
+          style={[
+            inputStyle,
+            styles.input,
+            text === '' && { height: SIZES.input * Math.max(1, fontScale) },
+          ]}
         />
         <IconButton
           icon="arrow-up"
@@ -64,5 +69,4 @@ export function Composer({ label, maxLength, buildMutation }: ComposerProps): Re
 
 const styles = StyleSheet.create({
   input: { flex: 1, maxHeight: 120, paddingTop: 14 },
-  emptyInput: { height: SIZES.input },
 });

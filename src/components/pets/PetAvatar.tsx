@@ -2,11 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SpeciesArt } from '@/components/art/SpeciesArt';
-import { StoredPhoto } from '@/components/gallery/StoredPhoto';
 import type { Pet } from '@/contract/api.gen';
 import { RADII } from '@/design/tokens';
-import { useListedRecord } from '@/hooks/useServerData';
-import { photosQuery } from '@/services/photos';
+
+import { CoverPhoto } from './CoverPhoto';
 
 interface PetAvatarProps {
   pet: Pick<Pet, 'species' | 'coverPhotoId'>;
@@ -16,12 +15,11 @@ interface PetAvatarProps {
 
 /** The cover photo, over the species art that shows until it has loaded. */
 export function PetAvatar({ pet, size, isSquare }: PetAvatarProps): ReactNode {
-  const coverPhoto = useListedRecord(photosQuery, pet.coverPhotoId).data;
   const borderRadius = isSquare ? RADII.button : RADII.full;
   return (
     <View aria-hidden style={[styles.frame, { width: size, height: size, borderRadius }]}>
       <SpeciesArt species={pet.species} size={size} style={{ borderRadius }} />
-      {coverPhoto && <StoredPhoto photo={coverPhoto} size="thumbnail" />}
+      {pet.coverPhotoId && <CoverPhoto photoId={pet.coverPhotoId} size="thumbnail" />}
     </View>
   );
 }

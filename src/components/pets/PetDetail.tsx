@@ -25,6 +25,7 @@ import { PetName } from './PetName';
 import { ProfileTab } from './ProfileTab';
 import { StatusButton } from './StatusButton';
 
+const NO_BREAK_SPACE = '\u00a0';
 const TAB_CONTENTS = { profile: ProfileTab, identification: IdentificationTab, care: CareTab };
 const TAB_NAMES = ['profile', 'identification', 'care'] as const;
 
@@ -49,7 +50,7 @@ export function PetDetail({ pet }: PetDetailProps): ReactNode {
           <AppText variant="caption" selectable>
             {joinDetails([
               describePet(pet, now),
-              pet.publicId && `ID ${groupCharacters(pet.publicId)}`,
+              pet.publicId && `ID ${groupCharacters(pet.publicId)}`.replaceAll(' ', NO_BREAK_SPACE),
             ])}
           </AppText>
         </Column>

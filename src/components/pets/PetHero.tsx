@@ -5,15 +5,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { Rings } from '@/components/art/Rings';
 import { SpeciesArt } from '@/components/art/SpeciesArt';
-import { StoredPhoto } from '@/components/gallery/StoredPhoto';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/layout';
 import type { Pet } from '@/contract/api.gen';
 import { LIGHT_COLORS, SPACING, SPECIES_COLORS } from '@/design/tokens';
 import { goBack } from '@/hooks/navigation';
-import { useListedRecord } from '@/hooks/useServerData';
-import { photosQuery } from '@/services/photos';
+
+import { CoverPhoto } from './CoverPhoto';
 
 const HERO_HEIGHT = 240;
 
@@ -23,12 +22,11 @@ interface PetHeroProps {
 
 export function PetHero({ pet }: PetHeroProps): ReactNode {
   const { t } = useTranslation();
-  const coverPhoto = useListedRecord(photosQuery, pet.coverPhotoId).data;
   return (
     <View style={[styles.hero, { backgroundColor: SPECIES_COLORS[pet.species] }]}>
       <Rings diameters={[270, 180]} opacity={0.35} />
       <SpeciesArt species={pet.species} size={170} style={styles.art} />
-      {coverPhoto && <StoredPhoto photo={coverPhoto} size="full" />}
+      {pet.coverPhotoId && <CoverPhoto photoId={pet.coverPhotoId} size="full" />}
       <Row style={styles.controls}>
         <IconButton
           icon="chevron-back"

@@ -31,13 +31,12 @@ export function PetStatistics({ petId }: PetStatisticsProps): ReactNode {
   ];
 
   return (
-    <Row gap="none" style={[styles.strip, { backgroundColor: colors.background }]}>
+    <Row wraps gap="none" style={[styles.strip, { backgroundColor: colors.background }]}>
       {statistics.map(({ label, value }, index) => (
         <Column
           key={label}
           gap="none"
-          fills
-          style={index > 0 && { borderLeftWidth: 1, borderColor: colors.border }}
+          style={[styles.cell, index > 0 && { borderLeftWidth: 1, borderColor: colors.border }]}
         >
           <AppText variant="bodyStrong" isCentered>
             {value ?? '—'}
@@ -52,5 +51,6 @@ export function PetStatistics({ petId }: PetStatisticsProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  cell: { flexGrow: 1, minWidth: '33%' },
   strip: { paddingVertical: SPACING.md, borderRadius: RADII.input },
 });

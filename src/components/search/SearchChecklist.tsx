@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '@/components/ui/Badge';
+import { CheckCircle } from '@/components/ui/CheckCircle';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
-import type { Species } from '@/contract/api.gen';
+import { Touchable } from '@/components/ui/Touchable';
+import type { Pet } from '@/contract/api.gen';
+import { useCheckedSteps } from '@/hooks/useCheckedSteps';
 
 const COMMON_STEPS = ['neighbours', 'shelters', 'posters'] as const;
 const STEPS_BY_SPECIES = {
@@ -16,20 +18,27 @@ const STEPS_BY_SPECIES = {
 } as const;
 
 interface SearchChecklistProps {
-  species: Species;
+  pet: Pet;
 }
 
-export function SearchChecklist({ species }: SearchChecklistProps): ReactNode {
+export function SearchChecklist({ pet }: SearchChecklistProps): ReactNode {
   const { t } = useTranslation();
+  const { checkedSteps, toggleStep } = useCheckedSteps(pet);
   return (
     <ListGroup>
-      {STEPS_BY_SPECIES[species].map((step, index) => (
-        <ListRow
+      {STEPS_BY_SPECIES[pet.species].map((step) => (
+        <Touchable
           key={step}
-          leading={<Badge tone="primary" label={String(index + 1)} />}
-          title={t(`checklist.${step}.title`)}
-          subtitle={t(`checklist.${step}.text`)}
-        />
+          role="checkbox"
+          aria-checked={checkedSteps.includes(step)}
+          onPress={() => toggleStep(step)}
+        >
+          <ListRow
+            leading={<CheckCircle isChecked={checkedSteps.includes(step)} />}
+            title={t(`checklist.${step}.title`)}
+            subtitle={t(`checklist.${step}.text`)}
+          />
+        </Touchable>
       ))}
     </ListGroup>
   );

@@ -40,5 +40,5 @@ export function AppText({
 const styles = StyleSheet.create({
   text: { flexShrink: 1, maxWidth: '100%' },
   centered: { textAlign: 'center' },
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
 });

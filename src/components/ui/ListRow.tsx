@@ -50,5 +50,5 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACING.md },
-  texts: { flexGrow: 1, flexBasis: 120 },
+  texts: { flexGrow: 1, flexBasis: 124, paddingRight: SPACING.xs },
 });

@@ -17,6 +17,7 @@ jest.mock('react-native-maps', () => ({
 }));
 jest.mock('@react-native-google-signin/google-signin', () => ({}));
 jest.mock('expo-intent-launcher', () => ({}));
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }));
 
 const point = getMapPoint(SCAN_EVENT);

@@ -50,7 +50,7 @@ export default function SearchRoute(): ReactNode {
           <SectionTitle title={t('search.locations')} />
           <Sightings petId={pet.id} lostSince={pet.lostSince} />
           <SectionTitle title={t('search.checklist')} />
-          <SearchChecklist species={pet.species} />
+          <SearchChecklist pet={pet} />
           <Notice
             icon="shield-outline"
             tone="warning"

@@ -290,13 +290,16 @@ nav {
   text-decoration: none;
 }
 .number {
-  font-size: 24px;
+  font-size: min(24px, 6vw);
   font-weight: 700;
   user-select: all;
 }
 @media (max-height: 640px) {
   .flags {
     order: 1;
+  }
+  .emblem {
+    display: none;
   }
 }
 @media (scripting: none) {
