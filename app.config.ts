@@ -50,6 +50,9 @@ const config: ExpoConfig = {
     googleServicesFile: GOOGLE_SERVICES_FILE,
     // A restored backup would replay queued edits that the server has long since applied.
     allowBackup: false,
+    // Without this permission, Android may deliver a reminder late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',

@@ -1,4 +1,6 @@
-import type { ScanEvent, ScanSource } from '@/contract/api.gen';
+import type { Pet, ScanEvent, ScanSource } from '@/contract/api.gen';
+
+import { sortByTime } from './dates';
 
 export interface MapPoint {
   id: string;
@@ -21,4 +23,19 @@ export function getMapPoint({ id, lat, lng, accuracyM }: ScanEvent): MapPoint | 
 
 export function formatCoordinates({ latitude, longitude }: MapPoint): string {
   return `${latitude.toFixed(5)}, ${longitude.toFixed(5)}`;
+}
+
+/** The latest event of the current loss. A bare view of a shared link counts only if there is no other. */
+export function findLatestScanWhileLost(
+  events: ScanEvent[],
+  { id, lostSince }: Pet,
+): ScanEvent | undefined {
+  if (!lostSince) return undefined;
+  const eventsWhileLost = sortByTime(events, (event) => event.lastActivityAt).filter(
+    (event) => event.petId === id && Date.parse(event.lastActivityAt) >= Date.parse(lostSince),
+  );
+  return (
+    eventsWhileLost.findLast((event) => event.consent || getAlertKind(event) !== 'web') ??
+    eventsWhileLost.at(-1)
+  );
 }

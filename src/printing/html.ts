@@ -23,7 +23,8 @@ export function renderPrintDocument(paper: Paper, style: string, body: string): 
 <style>
   @page { size: ${paper}; margin: 12mm; }
   * { box-sizing: border-box; margin: 0; }
-  body { color: ${PRINT_COLORS.ink}; font-family: system-ui, sans-serif; overflow-wrap: anywhere; -webkit-print-color-adjust: exact; }
+  body { color: ${PRINT_COLORS.ink}; font-family: system-ui, sans-serif; overflow-wrap: anywhere;
+    -webkit-print-color-adjust: exact; }
   svg { display: block; }
   ${style}
 </style>

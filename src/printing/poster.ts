@@ -16,13 +16,15 @@ const LONG_NAME_LENGTH = 16;
 
 const STYLE = `
   main { display: flex; flex-direction: column; gap: 4mm; text-align: center; }
-  h1 { border-radius: 4mm; background: ${LIGHT_COLORS.danger}; color: ${PRINT_COLORS.paper}; font-size: 84pt; line-height: 1.15; white-space: nowrap; }
+  h1 { border-radius: 4mm; background: ${LIGHT_COLORS.danger}; color: ${PRINT_COLORS.paper};
+    font-size: 84pt; line-height: 1.15; white-space: nowrap; }
   figure { position: relative; flex: 1; }
   figure > * { position: absolute; inset: 0; width: 100%; height: 100%; object-fit: contain; }
   h2 { line-height: 1.1; }
   p { font-size: 18pt; }
   .flags { color: ${LIGHT_COLORS.danger}; font-weight: 700; }
-  footer { display: flex; gap: 4mm; align-items: center; border-top: solid 0.6mm; text-align: left; }
+  footer { display: flex; gap: 4mm; align-items: center; border-top: solid 0.6mm; text-align: left;
+    }
   footer svg { flex: none; width: 54mm; margin-top: 1mm; }
   .action { font-size: 22pt; font-weight: 700; }
   .phone { font-size: 34pt; font-weight: 700; }

@@ -16,8 +16,10 @@ const STYLE = `
   body > p { font-size: 9pt; }
   .ruler { width: 50mm; margin-top: 2mm; border: solid 0.3mm; border-top: 0; text-align: center; }
   .copies { display: flex; gap: 7mm; padding: 1mm; }
-  .tag { width: 10em; height: 13.4em; padding: 0.5em 0.6em; border-radius: 1.2em; outline: dashed 0.2mm ${PRINT_COLORS.ink};
-    display: flex; flex-direction: column; justify-content: space-between; color: ${PRINT_COLORS.paper}; text-align: center; line-height: 1.15; }
+  .tag { width: 10em; height: 13.4em; padding: 0.5em 0.6em; border-radius: 1.2em;
+    outline: dashed 0.3mm ${PRINT_COLORS.ink}; outline-offset: 0.3mm;
+    display: flex; flex-direction: column; justify-content: space-between;
+    color: ${PRINT_COLORS.paper}; text-align: center; line-height: 1.15; }
   .tag svg { flex: none; width: 8.4em; margin: 0 auto; border-radius: 0.5em; }
   .name { overflow: hidden; font-weight: 700; text-overflow: ellipsis; white-space: nowrap; }
   .code { font: 700 0.85em monospace; }

@@ -10,6 +10,7 @@ import { Column, Row } from '@/components/ui/layout';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Pet } from '@/contract/api.gen';
 import { useColors } from '@/design/useColors';
+import { findLatestScanWhileLost } from '@/domain/scans';
 import { useNow } from '@/hooks/useDeviceState';
 import { usePagedList, usePetRecords } from '@/hooks/useServerData';
 import { describePet } from '@/i18n/descriptions';
@@ -35,12 +36,7 @@ export function PetCard({ pet }: PetCardProps): ReactNode {
   const activeTag = usePetRecords(tagsQuery, pet.id).data?.findLast(
     (tag) => tag.state === 'active',
   );
-  const latestScan = usePagedList(scansQuery).data?.find(
-    (event) =>
-      event.petId === pet.id &&
-      pet.lostSince !== null &&
-      Date.parse(event.lastActivityAt) >= Date.parse(pet.lostSince),
-  );
+  const latestScan = findLatestScanWhileLost(usePagedList(scansQuery).data ?? [], pet);
 
   function getMainAction(): ComponentProps<typeof Button> {
     if (latestScan?.consent)

@@ -14,12 +14,14 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 /** A shorter span would put several ticks on one date. */
 const MIN_SPAN_MS = 6 * DAY_MS;
 const MAX_MARKED_POINT_COUNT = 24;
+/** d3 may return about twice the requested number of ticks. */
+const TICK_SPACING_FACTOR = 2.3;
 
-function getTickFormat(spanMs: number): { style: DateStyle; widthPerTick: number } {
-  if (spanMs < 120 * DAY_MS) return { style: 'day', widthPerTick: 100 };
+function getTickFormat(spanMs: number): { style: DateStyle; labelWidth: number } {
+  if (spanMs < 120 * DAY_MS) return { style: 'day', labelWidth: 44 };
   return spanMs < 400 * DAY_MS
-    ? { style: 'month', widthPerTick: 70 }
-    : { style: 'shortMonthAndYear', widthPerTick: 130 };
+    ? { style: 'month', labelWidth: 30 }
+    : { style: 'shortMonthAndYear', labelWidth: 58 };
 }
 
 interface WeightChartProps {
@@ -88,10 +90,10 @@ export function WeightChart({
             </SvgText>
           </G>
         ))}
-        {getX.ticks(width / tickFormat.widthPerTick).map((date) => (
+        {getX.ticks(width / (TICK_SPACING_FACTOR * tickFormat.labelWidth)).map((date) => (
           <SvgText
             key={date.getTime()}
-            x={getX(date)}
+            x={Math.min(getX(date), width - tickFormat.labelWidth / 2)}
             y={HEIGHT - 6}
             textAnchor="middle"
             {...tickText}
