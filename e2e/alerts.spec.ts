@@ -59,6 +59,16 @@ test('acceptance 6: a scan without location says so', async ({ openApp, openBrow
   ).toBeVisible();
 });
 
+test('marks the views of a shared link as seen together', async ({ openApp, owner }) => {
+  const { publicUrl } = await owner.createPet();
+  await Promise.all([fetch(publicUrl), fetch(publicUrl)]);
+  const page = await openApp(owner, '/alerts');
+
+  await pressButton(page, 'Mark as seen');
+
+  await expect(getVisibleText(page, 'New')).toBeHidden();
+});
+
 test('offers a typed location when the prompt never answers', async ({ openBrowser, owner }) => {
   const finder = await openBrowser((await owner.createPetWithTag()).tag.url);
   await finder.clock.install();

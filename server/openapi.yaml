@@ -436,6 +436,21 @@ paths:
               schema: { $ref: '#/components/schemas/ScanEventPage' }
         default: { $ref: '#/components/responses/Problem' }
 
+  /me/routine-alerts/open:
+    post:
+      tags: [scans]
+      operationId: openRoutineAlerts
+      summary: Mark as seen the alerts that have nothing from a finder and no escalation
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ScanEventOpen' }
+      responses:
+        '204':
+          description: Done
+        default: { $ref: '#/components/responses/Problem' }
+
   /scans/{id}:
     parameters:
       - $ref: '#/components/parameters/Id'

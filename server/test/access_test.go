@@ -38,6 +38,7 @@ var (
 	selfOperations = []string{
 		"DELETE /auth/session", "PATCH /me", "DELETE /me", "POST /me/phone/code", "POST /me/phone/verify",
 		"PUT /me/device", "DELETE /me/device", "POST /me/test-alert", "POST /conversations/{userId}/read",
+		"POST /me/routine-alerts/open",
 	}
 )
 

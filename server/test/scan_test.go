@@ -175,3 +175,15 @@ func TestOpenAlert_LeavesLaterActivityUnopened(t *testing.T) {
 
 	assert.True(t, fixture.getLatestScan().Event.OpenedAt.IsNull())
 }
+
+func TestOpenRoutineAlerts_LeavesThoseThatNeedAttention(t *testing.T) {
+	fixture := createPetFixture(t)
+	fixture.scanTag()
+	fixture.sendFinderMessage(fixture.scanTag(), "On my porch", "")
+	fixture.updatePet(body{"status": "lost"})
+	fixture.scanTag()
+
+	fixture.owner.Post("/me/routine-alerts/open", body{"lastActivityAt": fixture.Clock.Now()}).RequireSuccess()
+
+	assert.Equal(t, 2, testserver.DecodeBody[openapi.UnreadCounts](fixture.owner.Get("/me/unread-counts")).Alerts)
+}

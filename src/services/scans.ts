@@ -3,8 +3,11 @@ import { createId } from '@/device/createId';
 import { getCurrentInstant } from '@/domain/dates';
 import { fetchAllPages } from '@/network/pages';
 import { buildRequest } from '@/network/request';
+import { invalidateResources } from '@/query/queryKeys';
 import type { DataQuery, PagedQuery } from '@/query/queryTypes';
 import type { MutationDraft } from '@/queue/mutation';
+
+import type { Account } from './account';
 
 type ScanEventWithDeliveries = ScanEvent & { deliveries: Delivery[] };
 
@@ -78,4 +81,15 @@ export function buildScanReply(event: ScanEvent, text: string): MutationDraft {
     }),
     changes: [{ action: 'create', key: buildScanMessagesQuery(event.id).key, record: message }],
   };
+}
+
+/** A shared link can bring hundreds of views, which no one would open one by one. */
+export async function openRoutineAlerts(
+  { api, queryClient }: Account,
+  latestEvent: ScanEvent,
+): Promise<void> {
+  await api.callOperation('post', '/me/routine-alerts/open', {
+    body: { lastActivityAt: latestEvent.lastActivityAt },
+  });
+  await invalidateResources(queryClient, ['scans']);
 }

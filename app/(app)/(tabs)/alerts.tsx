@@ -7,12 +7,16 @@ import { AlertCard } from '@/components/alerts/AlertCard';
 import { ChannelBanner } from '@/components/alerts/ChannelBanner';
 import { Screen } from '@/components/navigation/Screen';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { RecordList } from '@/components/ui/RecordList';
+import type { ScanEvent } from '@/contract/api.gen';
+import { useAccount } from '@/hooks/useAccount';
+import { showToast, useAction } from '@/hooks/useAction';
 import { useNow } from '@/hooks/useDeviceState';
 import { usePagedList, useServerData } from '@/hooks/useServerData';
 import { petsQuery } from '@/services/pets';
-import { scansQuery } from '@/services/scans';
+import { openRoutineAlerts, scansQuery } from '@/services/scans';
 
 export default function AlertListRoute(): ReactNode {
   const { t } = useTranslation();
@@ -26,8 +30,23 @@ export default function AlertListRoute(): ReactNode {
       return pet ? [{ id: event.id, event, pet }] : [];
     });
 
+  const account = useAccount();
+  const latestUnopenedEvent = scans.data?.find((event) => !event.openedAt);
+  const opening = useAction(async (event: ScanEvent) => {
+    await openRoutineAlerts(account, event);
+    showToast(t('alerts.routineOpened'));
+  });
+  const markSeenButton = latestUnopenedEvent && (
+    <IconButton
+      icon="checkmark-done"
+      variant="text"
+      label={t('alerts.markSeen')}
+      onPress={() => opening.run(latestUnopenedEvent)}
+    />
+  );
+
   return (
-    <Screen isTab title={t('tabs.alerts')}>
+    <Screen isTab title={t('tabs.alerts')} action={markSeenButton}>
       <QueryContent
         query={{
           data: alerts,

@@ -33,6 +33,13 @@ func (h *handler) OpenScanEvent(
 	return openapi.OpenScanEvent204Response{}, err
 }
 
+func (h *handler) OpenRoutineAlerts(
+	ctx context.Context, request openapi.OpenRoutineAlertsRequestObject,
+) (openapi.OpenRoutineAlertsResponseObject, error) {
+	err := h.store.OpenRoutineScanEvents(ctx, getUserID(ctx), request.Body.LastActivityAt)
+	return openapi.OpenRoutineAlerts204Response{}, err
+}
+
 func (h *handler) CreateScanMessage(
 	ctx context.Context, request openapi.CreateScanMessageRequestObject,
 ) (openapi.CreateScanMessageResponseObject, error) {

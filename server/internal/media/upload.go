@@ -47,12 +47,7 @@ func (s *Storage) WriteOriginal(
 		return "", 0, fmt.Errorf("wait for upload memory: %w", err)
 	}
 	defer s.uploadingBytes.Release(sizeBytes)
-	content := io.NewSectionReader(spoolFile, 0, sizeBytes)
-	return detected.String(), sizeBytes, s.writeVariant(
-		ctx,
-		objectKey,
-		model.VariantOriginal,
-		detected.String(),
-		content,
-	)
+	mime = detected.String()
+	err = s.writeVariant(ctx, objectKey, model.VariantOriginal, mime, io.NewSectionReader(spoolFile, 0, sizeBytes))
+	return mime, sizeBytes, err
 }

@@ -73,3 +73,14 @@ func (s *Store) InsertScanEvent(ctx context.Context, event model.ScanEvent) erro
 func (s *Store) SaveScanEvent(ctx context.Context, event model.ScanEvent) error {
 	return saveRow(s.db.WithContext(ctx), &event)
 }
+
+// OpenRoutineScanEvents marks the events up to lastActivityAt that need no attention: those with no
+// message, no location and no escalation.
+func (s *Store) OpenRoutineScanEvents(ctx context.Context, ownerID uuid.UUID, lastActivityAt time.Time) error {
+	err := s.db.WithContext(ctx).Model(&model.ScanEvent{}).
+		Where("owner_id = ? AND opened_at IS NULL AND last_activity_at <= ?", ownerID, lastActivityAt).
+		Where("finder_message IS NULL AND NOT consent").
+		Where("NOT EXISTS (SELECT FROM escalations WHERE scan_event_id = scan_events.id)").
+		Update("opened_at", s.db.NowFunc()).Error
+	return wrapError("open routine ScanEvent", err)
+}
