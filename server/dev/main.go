@@ -17,6 +17,7 @@ import (
 
 	"github.com/alicebob/miniredis/v2"
 
+	"pawhail/server/dev/fakegateway"
 	"pawhail/server/dev/seed"
 	"pawhail/server/internal/app"
 	"pawhail/server/internal/config"
@@ -52,7 +53,7 @@ func runServer(ctx context.Context, temporaryDatabase string) error {
 		settings.RedisURL = "redis://" + redisServer.Addr()
 	}
 
-	gateway := &fake.Gateway{}
+	gateway := &fakegateway.Gateway{}
 	application, err := app.New(ctx, settings, newFakeDependencies(gateway))
 	if err != nil {
 		return err
@@ -76,7 +77,7 @@ func runServer(ctx context.Context, temporaryDatabase string) error {
 }
 
 // newFakeDependencies has one chip database for each sync state: synced, pending and failed.
-func newFakeDependencies(gateway *fake.Gateway) service.Dependencies {
+func newFakeDependencies(gateway *fakegateway.Gateway) service.Dependencies {
 	return service.Dependencies{
 		Senders: gateway.NewSenders(),
 		Google:  fakeGoogleVerifier{},

@@ -12,10 +12,10 @@ import (
 	"github.com/rs/cors"
 	"github.com/samber/lo"
 
+	"pawhail/server/dev/fakegateway"
 	"pawhail/server/internal/app"
 	"pawhail/server/internal/model"
 	"pawhail/server/internal/service"
-	"pawhail/server/test/fake"
 )
 
 //go:embed deliveries.tmpl
@@ -24,7 +24,7 @@ var deliveriesSource string
 var deliveriesTemplate = template.Must(template.New("deliveries").Parse(deliveriesSource))
 
 // newDevelopmentHandler adds the /dev/ routes, and CORS for the browser preview on its own port.
-func newDevelopmentHandler(application *app.App, gateway *fake.Gateway) http.Handler {
+func newDevelopmentHandler(application *app.App, gateway *fakegateway.Gateway) http.Handler {
 	engine := gin.New()
 	engine.GET("/dev/deliveries", func(c *gin.Context) { showDeliveries(c, gateway) })
 	engine.POST("/dev/sessions", func(c *gin.Context) { createTestSession(c, application.Service) })
@@ -36,7 +36,7 @@ func newDevelopmentHandler(application *app.App, gateway *fake.Gateway) http.Han
 	return cors.AllowAll().Handler(mux)
 }
 
-func showDeliveries(c *gin.Context, gateway *fake.Gateway) {
+func showDeliveries(c *gin.Context, gateway *fakegateway.Gateway) {
 	notifications := lo.CoalesceSliceOrEmpty(gateway.ListNotifications())
 	if c.NegotiateFormat(gin.MIMEHTML, gin.MIMEJSON) == gin.MIMEJSON {
 		c.JSON(http.StatusOK, gin.H{"items": notifications})

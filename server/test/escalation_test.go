@@ -10,9 +10,9 @@ import (
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
 
+	"pawhail/server/dev/fakegateway"
 	"pawhail/server/internal/api/openapi"
 	"pawhail/server/internal/model"
-	"pawhail/server/test/fake"
 	"pawhail/server/test/testserver"
 )
 
@@ -37,7 +37,7 @@ func createBackupContact(t *testing.T, fixture petFixture, states ...string) (pa
 func listSMSAfter(fixture petFixture, duration time.Duration) map[string]string {
 	fixture.DiscardSent()
 	fixture.Clock.AdvanceBy(duration)
-	return lo.SliceToMap(fixture.ListSent(model.ChannelSMS), func(sent fake.SentNotification) (string, string) {
+	return lo.SliceToMap(fixture.ListSent(model.ChannelSMS), func(sent fakegateway.SentNotification) (string, string) {
 		return sent.Recipient, sent.Body
 	})
 }

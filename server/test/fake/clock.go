@@ -1,3 +1,4 @@
+// Package fake holds the test doubles of the clock, a chip database and an HTTP service.
 package fake
 
 import (

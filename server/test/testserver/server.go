@@ -17,6 +17,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"pawhail/server/dev/fakegateway"
 	"pawhail/server/internal/app"
 	"pawhail/server/internal/config"
 	"pawhail/server/internal/model"
@@ -37,7 +38,7 @@ type Server struct {
 	URL              string
 	App              *app.App
 	Clock            *fake.Clock
-	Gateway          *fake.Gateway
+	Gateway          *fakegateway.Gateway
 	Registry         *fake.ChipRegistry
 	StorageDirectory string
 	// Stop shuts the server down as SIGTERM does, and returns once its connections are closed.
@@ -63,7 +64,7 @@ func Start(t *testing.T, options ...Option) *Server {
 		Clock: fake.NewClock(
 			StartTime,
 		),
-		Gateway:          &fake.Gateway{},
+		Gateway:          &fakegateway.Gateway{},
 		Registry:         fake.NewChipRegistry(nil),
 		StorageDirectory: t.TempDir(),
 		t:                t,
@@ -120,12 +121,12 @@ func (s *Server) RunDueJobs() {
 }
 
 // ListSent runs the due jobs and returns what the gateway has accepted on one channel.
-func (s *Server) ListSent(channel model.Channel) []fake.SentNotification {
+func (s *Server) ListSent(channel model.Channel) []fakegateway.SentNotification {
 	s.t.Helper()
 	s.RunDueJobs()
 	return lo.Filter(
 		s.Gateway.ListNotifications(),
-		func(sent fake.SentNotification, _ int) bool { return sent.Channel == channel },
+		func(sent fakegateway.SentNotification, _ int) bool { return sent.Channel == channel },
 	)
 }
 

@@ -1,5 +1,5 @@
-// Package fake holds the in-memory test doubles of the external services and the clock.
-package fake
+// Package fakegateway records e-mail, SMS and push notifications in memory instead of sending them.
+package fakegateway
 
 import (
 	"context"
