@@ -146,6 +146,45 @@ test('an opened document stays readable offline', async ({ openApp, owner }) => 
   expect(await downloadFile(page, 'Share')).toEqual(SAMPLE_DOCUMENT.buffer);
 });
 
+test('renames a document that search has found', async ({ openApp, owner }) => {
+  const pet = await owner.createPet();
+  for (const title of ['Análisis', 'Rabies'])
+    await owner.createRecord('/documents', {
+      petId: pet.id,
+      title,
+      objectKey: await owner.uploadFile(SAMPLE_DOCUMENT.buffer),
+    });
+  const page = await openApp(owner, `/pets/${pet.id}/documents`);
+
+  await page.getByRole('searchbox').fill('rabi');
+  await pressButton(page, /PDF/);
+  await pressButton(page, 'Rename');
+  await fillField(page, 'Title', 'Booster');
+  await pressButton(page, 'Save');
+
+  await expect
+    .poll(() => owner.listRecords('/documents'))
+    .toMatchObject([{ title: 'Booster' }, { title: 'Análisis' }]);
+});
+
+test('deletes a weight from its sheet', async ({ openApp, owner }) => {
+  const pet = await owner.createPet();
+  await owner.createRecord('/weights', {
+    petId: pet.id,
+    measuredOn: '2020-01-01',
+    enteredValue: 4,
+    enteredUnit: 'kg',
+  });
+  const page = await openApp(owner, `/pets/${pet.id}/weight`);
+
+  await pressButton(page, /^4 kg/);
+  await pressButton(page, 'Delete');
+  await confirmDialog(page, 'Delete');
+
+  await expect.poll(() => owner.listRecords('/weights')).toEqual([]);
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
 test('compresses the good photos of a selection and reports a corrupt one', async ({
   openApp,
   owner,

@@ -33,6 +33,15 @@ test('acceptance 12: a block hides posts and refuses messages', async ({ openApp
   await expect(getVisibleText(blockedPage, /You can’t send messages to this member/)).toBeVisible();
 });
 
+test('unblocks an owner in Settings', async ({ openApp, owner }) => {
+  await owner.sendRequest('PUT', `/blocks/${(await Owner.createAccount()).session.userId}`);
+  const page = await openApp(owner, '/settings/blocked');
+
+  await pressButton(page, 'Unblock');
+
+  await expect.poll(() => owner.listRecords('/blocks')).toEqual([]);
+});
+
 test('delivers a message live and shows that it was seen', async ({ openApp, owner }) => {
   const recipient = await Owner.createAccount();
   const recipientPage = await openApp(recipient, '/messages');

@@ -87,6 +87,12 @@ describe('retries', () => {
     expect(api.listWrites()).toEqual(['POST /weights']);
   });
 
+  it('gives a request 15 seconds', async () => {
+    await enqueueDraft(account, addWeight());
+
+    expect(api.handleWrite.mock.lastCall[0].timeout).toBe(15_000);
+  });
+
   it('waits for Retry-After', async () => {
     api.handleWrite.mockReturnValueOnce([429, {}, { 'retry-after': '90' }]);
 
@@ -195,6 +201,14 @@ describe('storage', () => {
       details: { code: 'storage' },
     });
     expect(api.listWrites()).toEqual([]);
+  });
+
+  it('stores nothing for a form that is saved unchanged', async () => {
+    api.disconnect();
+
+    await account.outbox.submitMutation(buildPetUpdate(PET, {}));
+
+    expect(listMutations()).toEqual([]);
   });
 
   it('sends an edit stored in format version 1', async () => {

@@ -129,3 +129,23 @@ func TestReminder_RejectsAnUnknownTimeZone(t *testing.T) {
 
 	response.RequireFieldError("timeZone", "invalid")
 }
+
+func TestUpdateWeight_RecomputesKilograms(t *testing.T) {
+	fixture := createPetFixture(t)
+	request := fixture.newPetRecord(weightFields)
+	fixture.owner.Post("/weights", request).RequireSuccess()
+
+	response := fixture.owner.Patch(fmt.Sprintf("/weights/%s", request["id"]), body{"enteredValue": 10})
+
+	assert.InDelta(t, 4.54, testserver.DecodeBody[openapi.WeightEntry](response).Kg, 0)
+}
+
+func TestUpdateReminder_RestartsTheSeriesAtTheNewTime(t *testing.T) {
+	fixture := createPetFixture(t)
+	reminder := createReminder(fixture, nil)
+
+	fixture.owner.Patch("/reminders/"+reminder.ID.String(), body{"dueAt": "2027-06-10T16:00:00Z"}).RequireSuccess()
+	completeReminder(fixture, reminder).RequireSuccess()
+
+	assert.Equal(t, "2028-06-10T16:00:00Z", listOpenReminders(fixture)[0].DueAt.UTC().Format(time.RFC3339))
+}

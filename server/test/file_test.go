@@ -111,3 +111,22 @@ func TestMaintenance_DeletesOnlyUnusedUploads(t *testing.T) {
 	assert.Contains(t, paths, usedKey)
 	assert.NotContains(t, paths, unusedKey)
 }
+
+func TestDeletePet_RemovesItsFiles(t *testing.T) {
+	fixture := createPetFixture(t)
+	createDocument(fixture, "%PDF-1.7")
+	fixture.addCoverPhoto(createJPEG(8, 8)).RequireSuccess()
+
+	fixture.owner.Delete(fixture.petPath).RequireSuccess()
+
+	assert.Empty(t, listStoredFiles(fixture))
+}
+
+func TestDeletePet_KeepsTheOwnersOtherFiles(t *testing.T) {
+	fixture := createAccountFixture(t)
+	expectedPaths := listStoredFiles(fixture.petFixture)
+
+	fixture.owner.Delete("/pets/" + fixture.owner.CreatePet(nil).ID.String()).RequireSuccess()
+
+	assert.Equal(t, expectedPaths, listStoredFiles(fixture.petFixture))
+}

@@ -157,3 +157,12 @@ func TestSession_ExpiresAfterAYearWithoutUse(t *testing.T) {
 
 	owner.Get("/me").RequireProblem(http.StatusUnauthorized, "unauthorized")
 }
+
+func TestSignIn_AcceptsCodeUntilItExpires(t *testing.T) {
+	server := testserver.Start(t)
+	code := requestSignInCode(t, server, signInEmail)
+
+	server.Clock.AdvanceBy(10*time.Minute - time.Second)
+
+	assert.Equal(t, http.StatusOK, verifySignInCode(server, signInEmail, code).Status)
+}

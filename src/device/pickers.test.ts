@@ -37,6 +37,13 @@ it.each([
   await expect(pickDocument(files)).rejects.toMatchObject({ details: { code } });
 });
 
+it('accepts a document of exactly 25 MB', async () => {
+  getDocumentAsync.mockResolvedValue({ assets: [PICKED_FILE] });
+  files.getSizeBytes.mockResolvedValueOnce(25 * 1024 * 1024);
+
+  expect(await pickDocument(files)).toMatchObject({ name: PICKED_FILE.name });
+});
+
 it('reports a denied camera', async () => {
   requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
 

@@ -49,6 +49,9 @@ export class Outbox {
 
   /** enqueueMutation for a form: a prompt refusal is thrown instead of kept, so that it shows inline. */
   async submitMutation(draft: MutationDraft): Promise<void> {
+    const isUnchanged =
+      draft.request.method === 'patch' && Object.keys(draft.request.body ?? {}).length === 0;
+    if (isUnchanged) return;
     const { sequence } = await this.enqueueMutation(draft);
     if (onlineManager.isOnline()) await this.waitForResponse(sequence);
     const rejection = this.store.findMutation(sequence)?.rejection;

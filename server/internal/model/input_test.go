@@ -42,3 +42,7 @@ func TestParseEmail_RejectsAnythingButOneAddress(t *testing.T) {
 		assert.Equal(t, FieldInvalidEmail, AsError(err).FieldCode, input)
 	}
 }
+
+func TestGenerateCode_HasNoAmbiguousCharacter(t *testing.T) {
+	assert.NotRegexp(t, `[01ILO]`, GenerateCode(10_000))
+}
