@@ -24,6 +24,9 @@ import { useAppForm } from '@/hooks/useAppForm';
 import { buildReminderCreation, buildReminderUpdate } from '@/services/reminders';
 import { reminderFormSchema, type ReminderFormValues } from '@/validation/careForms';
 
+const DATE_FIELD_WIDTH = 170;
+const TIME_FIELD_WIDTH = 140;
+
 interface ReminderSheetProps {
   /** The pets to choose from. */
   pets: Pet[];
@@ -59,6 +62,7 @@ function toReminderFields({
 export function ReminderSheet({ pets, reminder, onClose }: ReminderSheetProps): ReactNode {
   const { t } = useTranslation();
   const { outbox } = useAccount();
+  const { fontScale } = useWindowDimensions();
   const [initialValues] = useState(() => getFormValues(pets, reminder));
   const form = useAppForm({
     schema: reminderFormSchema,
@@ -105,10 +109,10 @@ export function ReminderSheet({ pets, reminder, onClose }: ReminderSheetProps): 
         getLabel={(type) => t(`reminderTypes.${type}`)}
       />
       <Row wraps style={styles.dueAt}>
-        <View style={styles.date}>
+        <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: DATE_FIELD_WIDTH * fontScale }}>
           <DateTimeField control={control} name="date" label={t('common.date')} mode="date" />
         </View>
-        <View style={styles.time}>
+        <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: TIME_FIELD_WIDTH * fontScale }}>
           <DateTimeField control={control} name="time" label={t('common.time')} mode="time" />
         </View>
       </Row>
@@ -126,6 +130,4 @@ export function ReminderSheet({ pets, reminder, onClose }: ReminderSheetProps): 
 
 const styles = StyleSheet.create({
   dueAt: { alignItems: 'flex-start' },
-  date: { flexGrow: 1, flexBasis: 170 },
-  time: { flexGrow: 1, flexBasis: 140 },
 });
