@@ -2,6 +2,7 @@ import { PNG } from 'pngjs';
 
 import {
   chooseFiles,
+  confirmDialog,
   downloadFile,
   fillField,
   getVisibleText,

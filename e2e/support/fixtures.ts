@@ -35,6 +35,11 @@ export const test = base.extend({
         storageState: { cookies: [], origins: [{ origin: APP_URL, localStorage }] },
       });
       page.on('pageerror', (error) => pageErrors.push(error));
+      // React reports to the console what an error boundary catches.
+      page.on(
+        'console',
+        (message) => /^\w*Error: /.test(message.text()) && pageErrors.push(message.text()),
+      );
       return page;
     });
     expect(pageErrors).toEqual([]);

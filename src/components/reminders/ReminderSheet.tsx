@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 import { getCalendars } from 'expo-localization';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ChoiceField } from '@/components/forms/ChoiceField';
 import { DateTimeField } from '@/components/forms/DateTimeField';
