@@ -50,6 +50,7 @@ export function PreviewToolbar({ apiUrl }: PreviewToolbarProps): ReactNode {
       url: '/dev/sessions',
       query: { email: DEMO_EMAIL },
     });
+    await browserAdapters.notifications.requestPermission();
     await startSession(browserAdapters.secureStorage, session);
   }
 

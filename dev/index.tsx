@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppRoot } from '@/AppRoot';
+import { CARD_SHADOW } from '@/design/tokens';
 
 import { browserAdapters } from './adapters/adapters';
 import { PreviewToolbar } from './PreviewToolbar';
@@ -14,11 +15,21 @@ const apiUrl = localStorage.getItem('preview.apiUrl') ?? `http://${location.host
 
 function Preview(): ReactNode {
   return (
-    <View role="main" style={StyleSheet.absoluteFill}>
+    <View role="main" style={styles.phoneFrame}>
       <AppRoot apiUrl={apiUrl} adapters={browserAdapters} />
       <PreviewToolbar apiUrl={apiUrl} />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  phoneFrame: {
+    flex: 1,
+    maxWidth: 430,
+    marginHorizontal: 'auto',
+    overflow: 'hidden',
+    boxShadow: CARD_SHADOW,
+  },
+});
 
 registerRootComponent(Preview);

@@ -130,6 +130,23 @@ test('a write whose response is lost is stored once', async ({ openApp, owner })
   expect(await owner.listRecords('/weights')).toHaveLength(1);
 });
 
+test('a second tap on Save, while the sheet closes, adds nothing', async ({ openApp, owner }) => {
+  const page = await openApp(owner, `/pets/${(await owner.createPet()).id}/weight`);
+  await goOffline(page);
+  await pressButton(page, 'Add a weight');
+  await fillField(page, 'Weight', '4.5');
+
+  await page.getByRole('button', { name: 'Save' }).hover();
+  await page.getByRole('button', { name: 'Save' }).evaluate(async (button) => {
+    button.click();
+    while (!document.body.textContent.includes('Queued')) await new Promise(requestAnimationFrame);
+    button.click();
+  });
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByText('Queued')).toHaveCount(1);
+});
+
 test('an opened document stays readable offline', async ({ openApp, owner }) => {
   const fields = {
     petId: (await owner.createPet()).id,

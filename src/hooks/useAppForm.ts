@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useRef } from 'react';
 import {
   type DefaultValues,
   type FieldPath,
@@ -48,7 +49,18 @@ export function useAppForm<Input extends FieldValues, Output>({
     }
   }
 
-  const submission = useAction(() => methods.handleSubmit(submitValues)());
+  // A sheet's button can still be tapped while it slides away, after its form is unmounted.
+  const isMounted = useRef(false);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
+
+  const submission = useAction(async () => {
+    if (isMounted.current) await methods.handleSubmit(submitValues)();
+  });
   return {
     methods,
     submitForm: submission.run,

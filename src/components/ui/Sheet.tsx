@@ -6,7 +6,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import { createContext, type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADII, SPACING } from '@/design/tokens';
@@ -43,6 +43,8 @@ export function Sheet({ title, isDirty = false, onClose, children }: SheetProps)
   });
 
   useEffect(() => {
+    // The keyboard of a field behind the sheet would cover it.
+    Keyboard.dismiss();
     modalRef.current?.present();
     if (Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', handleBackPress);
