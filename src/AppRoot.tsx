@@ -6,7 +6,10 @@ import { useFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
 
+import { DARK_COLORS, LIGHT_COLORS } from '@/design/tokens';
+import { ColorsContext } from '@/design/useColors';
 import { type Environment, EnvironmentContext } from '@/device/environment';
 
 void preventAutoHideAsync();
@@ -21,10 +24,13 @@ export function AppRoot(environment: Environment): ReactNode {
     Montserrat_700Bold,
     ...Ionicons.font,
   });
+  const colors = useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
   if (!areFontsLoaded && !fontError) return null;
   return (
     <EnvironmentContext value={environment}>
-      <ExpoRoot context={routeContext} />
+      <ColorsContext value={colors}>
+        <ExpoRoot context={routeContext} />
+      </ColorsContext>
     </EnvironmentContext>
   );
 }

@@ -1,7 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { buildDocumentCreation, buildDocumentDeletion } from '@/services/documents';
-import { buildPetCreation, buildPetDeletion, buildPetStatusUpdate, buildPetUpdate } from '@/services/pets';
+import {
+  buildPetCreation,
+  buildPetDeletion,
+  buildPetStatusUpdate,
+  buildPetUpdate,
+} from '@/services/pets';
 import { buildPhotoCreation, setCoverPhoto } from '@/services/photos';
 import { buildPostCreation } from '@/services/posts';
 import { buildUserUpdate } from '@/services/user';

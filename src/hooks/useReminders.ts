@@ -16,6 +16,8 @@ import { useAccount } from './useAccount';
 import { showToast, useAction } from './useAction';
 import { usePagedList, useServerData } from './useServerData';
 
+const DOUBLE_TAP_INTERVAL_MS = 300;
+
 export interface ReminderWithPet extends Reminder {
   pet: Pet;
 }
@@ -55,5 +57,7 @@ export function useReminderCompletion(): (reminder: ReminderWithPet) => void {
     await outbox.enqueueMutation(buildReminderCompletion(reminder));
     playHaptic();
     showToast(i18n.t('reminders.completed', { title: reminder.title, name: pet.name }));
+    // The next row moves under the finger, where a double tap would complete it too.
+    await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_INTERVAL_MS));
   }).run;
 }

@@ -38,6 +38,22 @@ describe('the weight form', () => {
   });
 });
 
+it('completes one occurrence on a double tap', async () => {
+  const api = new FakeApi({
+    '/reminders': [buildReminder('2027-03-01T14:00:00Z', { repeat: 'yearly' })],
+  });
+  await renderScreen('/reminders', { api });
+  await screen.findByRole('checkbox');
+  api.isReachable = false;
+
+  for (let index = 0; index < 2; index += 1) {
+    fireEvent.press(screen.getByRole('checkbox'));
+    await advanceTimers(150);
+  }
+
+  expect(screen.getByText(/^Mar 1, 2028/)).toBeOnTheScreen();
+});
+
 describe('a yearly reminder', () => {
   let api;
   let adapters;

@@ -11,7 +11,7 @@ import { sortByTime } from '@/domain/dates';
 import { getReminderPeriod, getReminderStatus } from '@/domain/reminders';
 import { useNow } from '@/hooks/useDeviceState';
 import { usePermission } from '@/hooks/usePermission';
-import type { ReminderWithPet } from '@/hooks/useReminders';
+import { type ReminderWithPet, useReminderCompletion } from '@/hooks/useReminders';
 import type { PagedQueryState } from '@/query/queryTypes';
 
 import { ReminderRow } from './ReminderRow';
@@ -28,6 +28,7 @@ export function ReminderList({ query, reminders, addAction }: ReminderListProps)
   const { t } = useTranslation();
   const now = useNow();
   const permission = usePermission('notifications');
+  const completeReminder = useReminderCompletion();
   const [view, setView] = useState<(typeof VIEWS)[number]>('upcoming');
   const tabs = (
     <ChoiceGroup
@@ -41,7 +42,9 @@ export function ReminderList({ query, reminders, addAction }: ReminderListProps)
   );
   const listProps = {
     isGrouped: true,
-    renderItem: (reminder: ReminderWithPet) => <ReminderRow reminder={reminder} now={now} />,
+    renderItem: (reminder: ReminderWithPet) => (
+      <ReminderRow reminder={reminder} now={now} onComplete={completeReminder} />
+    ),
   };
 
   if (view === 'past') {

@@ -12,17 +12,17 @@ import { Touchable } from '@/components/ui/Touchable';
 import { SIZES, SPACING } from '@/design/tokens';
 import { getReminderStatus } from '@/domain/reminders';
 import { joinDetails } from '@/domain/text';
-import { type ReminderWithPet, useReminderCompletion } from '@/hooks/useReminders';
+import type { ReminderWithPet } from '@/hooks/useReminders';
 import { formatMoment } from '@/i18n/format';
 
 interface ReminderRowProps {
   reminder: ReminderWithPet;
   now: number;
+  onComplete: (reminder: ReminderWithPet) => void;
 }
 
-export function ReminderRow({ reminder, now }: ReminderRowProps): ReactNode {
+export function ReminderRow({ reminder, now, onComplete }: ReminderRowProps): ReactNode {
   const { t } = useTranslation();
-  const completeReminder = useReminderCompletion();
   const status = getReminderStatus(reminder, now);
   const isDone = status === 'done';
   const isLate = status === 'overdue' || status === 'missed';
@@ -43,7 +43,7 @@ export function ReminderRow({ reminder, now }: ReminderRowProps): ReactNode {
             role="checkbox"
             aria-checked={false}
             aria-label={t('reminders.markNamedDone', { title: reminder.title })}
-            onPress={() => completeReminder(reminder)}
+            onPress={() => onComplete(reminder)}
             style={styles.check}
           >
             <CheckCircle isChecked={false} />
