@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { API_URL, APP_URL } from './e2e/support/addresses';
+import { API_URL, APP_URL, DATABASE_NAME } from './e2e/support/addresses';
 import { getLaunchOptions } from './scripts/chromium';
 
 export default defineConfig({
@@ -26,7 +26,7 @@ export default defineConfig({
   ],
   webServer: [
     {
-      command: 'go -C server run ./dev -temporary-database pawhail_e2e',
+      command: `go -C server run ./dev -temporary-database ${DATABASE_NAME}`,
       env: { HTTP_ADDRESS: new URL(API_URL).host, PUBLIC_BASE_URL: API_URL },
       url: `${API_URL}/healthz`,
       timeout: 600_000,
