@@ -50,6 +50,17 @@ test('saves every field of a new pet, with its cover photo', async ({ openApp, o
     ]);
 });
 
+test('keeps typed text when the theme changes', async ({ openApp, owner }) => {
+  const page = await openApp(owner, '/pets/new');
+  await fillField(page, 'Name', 'Miso');
+
+  await page.emulateMedia({ colorScheme: 'dark' });
+
+  const nameField = page.getByRole('textbox', { name: 'Name' });
+  await expect(nameField).toHaveCSS('color', 'rgb(233, 243, 245)');
+  await expect(nameField).toHaveValue('Miso');
+});
+
 test('shows a birth date as the same day in Los Angeles', async ({ openApp, owner }) => {
   const pet = await owner.createPet({ birthDate: '2020-06-15' });
 

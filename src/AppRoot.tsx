@@ -6,10 +6,8 @@ import { useFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
 
-import { DARK_COLORS, LIGHT_COLORS } from '@/design/tokens';
-import { ColorsContext } from '@/design/useColors';
+import { ColorsProvider } from '@/design/useColors';
 import { type Environment, EnvironmentContext } from '@/device/environment';
 
 void preventAutoHideAsync();
@@ -24,13 +22,12 @@ export function AppRoot(environment: Environment): ReactNode {
     Montserrat_700Bold,
     ...Ionicons.font,
   });
-  const colors = useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
   if (!areFontsLoaded && !fontError) return null;
   return (
     <EnvironmentContext value={environment}>
-      <ColorsContext value={colors}>
+      <ColorsProvider>
         <ExpoRoot context={routeContext} />
-      </ColorsContext>
+      </ColorsProvider>
     </EnvironmentContext>
   );
 }

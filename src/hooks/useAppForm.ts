@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 import {
   type DefaultValues,
   type FieldPath,
@@ -18,6 +18,8 @@ interface AppFormOptions<Input extends FieldValues, Output> {
   schema: z.ZodType<Output, Input>;
   defaultValues: DefaultValues<NoInfer<Input>>;
   onSubmit: (values: Output) => Promise<void> | void;
+  /** By default a form succeeds once, since its button can still be tapped while it slides away. */
+  isReusable?: boolean;
 }
 
 export interface AppForm<Input extends FieldValues, Output> {
@@ -32,12 +34,17 @@ export function useAppForm<Input extends FieldValues, Output>({
   schema,
   defaultValues,
   onSubmit,
+  isReusable = false,
 }: AppFormOptions<Input, Output>): AppForm<Input, Output> {
   const methods = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
 
+  const hasSucceeded = useRef(false);
+
   async function submitValues(values: Output): Promise<void> {
+    if (hasSucceeded.current && !isReusable) return;
     try {
       await onSubmit(values);
+      hasSucceeded.current = true;
     } catch (error) {
       const field = toAppError(error).details.fieldError?.field as FieldPath<Input> | undefined;
       const isFormField = field !== undefined && methods.getValues(field) !== undefined;
@@ -49,18 +56,7 @@ export function useAppForm<Input extends FieldValues, Output>({
     }
   }
 
-  // A sheet's button can still be tapped while it slides away, after its form is unmounted.
-  const isMounted = useRef(false);
-  useEffect(() => {
-    isMounted.current = true;
-    return () => {
-      isMounted.current = false;
-    };
-  }, []);
-
-  const submission = useAction(async () => {
-    if (isMounted.current) await methods.handleSubmit(submitValues)();
-  });
+  const submission = useAction(() => methods.handleSubmit(submitValues)());
   return {
     methods,
     submitForm: submission.run,

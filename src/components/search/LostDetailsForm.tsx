@@ -36,6 +36,7 @@ export function LostDetailsForm({ pet }: LostDetailsFormProps): ReactNode {
 
   const form = useAppForm({
     schema: lostDetailsFormSchema,
+    isReusable: true,
     defaultValues: {
       ...lostDetails,
       lastSeen: lostDetails.lastSeen ?? '',

@@ -44,6 +44,7 @@ export function PhoneVerificationForm({ user }: PhoneVerificationFormProps): Rea
 
   const form = useAppForm({
     schema: phoneFormSchema,
+    isReusable: true,
     defaultValues: { phone: formatPhone(user.phone ?? '') },
     onSubmit: ({ phone }) => requestCode(phone),
   });
