@@ -1,7 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 
 import { expect, test } from './support/fixtures';
-import { openScene, SCENES } from './support/scenes';
+import { openScene, SCENES, waitForIdleDocument } from './support/scenes';
 
 for (const [sceneName, scene] of Object.entries(SCENES)) {
   test(`${sceneName} has no axe violation in either theme`, async ({ openApp, openBrowser }) => {
@@ -9,6 +9,7 @@ for (const [sceneName, scene] of Object.entries(SCENES)) {
 
     for (const colorScheme of ['light', 'dark']) {
       await page.emulateMedia({ colorScheme });
+      await waitForIdleDocument(page);
       const { violations } = await new AxeBuilder({ page }).analyze();
 
       expect(violations.map(({ id, nodes }) => `${colorScheme} ${id}: ${nodes[0].html}`)).toEqual(

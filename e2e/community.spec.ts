@@ -17,11 +17,11 @@ async function sendMessage(page, text) {
 
 test('acceptance 12: a block hides posts and refuses messages', async ({ openApp, owner }) => {
   const blockedOwner = await Owner.createAccount();
+  const blockedPage = await openApp(blockedOwner, `/messages/${owner.session.userId}`);
+  await getVisibleText(blockedPage, 'Say hello').waitFor();
   const post = await blockedOwner.createRecord('/posts', {
     text: `Post from ${blockedOwner.email}`,
   });
-  const blockedPage = await openApp(blockedOwner, `/messages/${owner.session.userId}`);
-  await getVisibleText(blockedPage, 'Say hello').waitFor();
   const page = await openApp(owner, '/community');
 
   await pressButton(page.getByRole('article').filter({ hasText: post.text }), 'Options');
