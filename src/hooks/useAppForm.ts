@@ -10,7 +10,7 @@ import {
 import type { z } from 'zod';
 
 import { toAppError } from '@/domain/errors';
-import { describeError } from '@/i18n/describeError';
+import { describeErrorDetails } from '@/i18n/describeError';
 
 import { useAction } from './useAction';
 
@@ -46,11 +46,12 @@ export function useAppForm<Input extends FieldValues, Output>({
       await onSubmit(values);
       hasSucceeded.current = true;
     } catch (error) {
-      const field = toAppError(error).details.fieldError?.field as FieldPath<Input> | undefined;
+      const { details } = toAppError(error);
+      const field = details.fieldError?.field as FieldPath<Input> | undefined;
       const isFormField = field !== undefined && methods.getValues(field) !== undefined;
       methods.setError(
         isFormField ? field : 'root',
-        { type: toAppError(error).details.code, message: describeError(error) },
+        { type: details.code, message: describeErrorDetails(details) },
         { shouldFocus: true },
       );
     }

@@ -1,14 +1,21 @@
 import { useMemo } from 'react';
 
+import type { Tag } from '@/contract/api.gen';
 import { findNextOccurrence } from '@/domain/reminders';
 import { getWeightInUnit, sortWeights } from '@/domain/weights';
 import { formatDayAndTime, formatWeight } from '@/i18n/format';
 import { openRemindersQuery } from '@/services/reminders';
+import { tagsQuery } from '@/services/tags';
 import { userQuery } from '@/services/user';
 import { weightsQuery } from '@/services/weights';
 
 import { useNow } from './useDeviceState';
 import { usePetRecords, useServerData } from './useServerData';
+
+/** The pet's active tags, newest first. */
+export function useActiveTags(petId: string): Tag[] | undefined {
+  return usePetRecords(tagsQuery, petId).data?.filter((tag) => tag.state === 'active');
+}
 
 /** The pet's latest weight, formatted in the user's unit. */
 export function useLatestWeight(petId: string): { text: string; measuredOn: string } | undefined {

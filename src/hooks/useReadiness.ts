@@ -3,9 +3,9 @@ import type { Href } from 'expo-router';
 import type { Pet } from '@/contract/api.gen';
 import { backupContactsQuery } from '@/services/backupContacts';
 import { chipsQuery } from '@/services/chips';
-import { tagsQuery } from '@/services/tags';
 
 import { useAlertChannels } from './useAlertChannels';
+import { useActiveTags } from './usePetSummaries';
 import { usePetRecords, useServerData } from './useServerData';
 
 interface ReadinessStep {
@@ -17,15 +17,15 @@ interface ReadinessStep {
 
 /** What helps a lost pet get home, most useful first. Undefined until all of it has loaded. */
 export function useReadiness(pet: Pet): ReadinessStep[] | undefined {
-  const tags = usePetRecords(tagsQuery, pet.id).data;
+  const activeTags = useActiveTags(pet.id);
   const chips = usePetRecords(chipsQuery, pet.id).data;
   const contacts = useServerData(backupContactsQuery).data;
   const channels = useAlertChannels();
-  if (!tags || !chips || !contacts || !channels) return undefined;
+  if (!activeTags || !chips || !contacts || !channels) return undefined;
   return [
     {
       name: 'tag',
-      isDone: tags.some((tag) => tag.state === 'active'),
+      isDone: activeTags.length > 0,
       route: `/pets/${pet.id}/tags`,
     },
     {

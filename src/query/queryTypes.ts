@@ -1,3 +1,4 @@
+import { hasErrorCode } from '@/domain/errors';
 import { ApiClient } from '@/network/ApiClient';
 import type { Page } from '@/network/pages';
 
@@ -23,4 +24,11 @@ export interface QueryState<Data> {
 export interface PagedQueryState<Item> extends QueryState<Item[]> {
   hasNextPage: boolean;
   fetchNextPage: () => void;
+}
+
+/** Cached data outlasts a failed refetch, unless the record no longer exists. */
+export function hasDisplayableData<Data>(
+  query: QueryState<Data>,
+): query is QueryState<Data> & { data: Data } {
+  return query.data !== undefined && !hasErrorCode(query.error, 'not_found');
 }

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { QueryContent } from '@/components/ui/QueryContent';
-import { hasErrorCode } from '@/domain/errors';
-import type { QueryState } from '@/query/queryTypes';
+import { hasDisplayableData, type QueryState } from '@/query/queryTypes';
 
 import { Screen } from './Screen';
 
@@ -15,8 +14,7 @@ interface RecordScreenProps<Data> {
 }
 
 export function RecordScreen<Data>({ title, query, children }: RecordScreenProps<Data>): ReactNode {
-  if (query.data !== undefined && !hasErrorCode(query.error, 'not_found'))
-    return children(query.data);
+  if (hasDisplayableData(query)) return children(query.data);
   return (
     <Screen title={title}>
       <QueryContent query={query} skeletonHeights={[240, 72, 72]}>

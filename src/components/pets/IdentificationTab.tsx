@@ -9,9 +9,9 @@ import { groupCharacters, joinDetails } from '@/domain/text';
 import { openExternalUrl } from '@/hooks/navigation';
 import { useAccount } from '@/hooks/useAccount';
 import { useAction } from '@/hooks/useAction';
+import { useActiveTags } from '@/hooks/usePetSummaries';
 import { usePetRecords } from '@/hooks/useServerData';
 import { chipsQuery } from '@/services/chips';
-import { tagsQuery } from '@/services/tags';
 
 import { ReadinessCard } from './ReadinessCard';
 
@@ -22,9 +22,7 @@ interface IdentificationTabProps {
 export function IdentificationTab({ pet }: IdentificationTabProps): ReactNode {
   const { t } = useTranslation();
   const { api } = useAccount();
-  const activeTagCount = usePetRecords(tagsQuery, pet.id).data?.filter(
-    (tag) => tag.state === 'active',
-  ).length;
+  const activeTagCount = useActiveTags(pet.id)?.length;
   const chipNumbers =
     usePetRecords(chipsQuery, pet.id).data?.map((chip) => groupCharacters(chip.number)) ?? [];
   const preview = useAction(async () => {

@@ -12,10 +12,10 @@ import type { Pet } from '@/contract/api.gen';
 import { useColors } from '@/design/useColors';
 import { findLatestScanWhileLost } from '@/domain/scans';
 import { useNow } from '@/hooks/useDeviceState';
-import { usePagedList, usePetRecords } from '@/hooks/useServerData';
+import { useActiveTags } from '@/hooks/usePetSummaries';
+import { usePagedList } from '@/hooks/useServerData';
 import { describePet } from '@/i18n/descriptions';
 import { scansQuery } from '@/services/scans';
-import { tagsQuery } from '@/services/tags';
 
 import { LostSummary } from './LostSummary';
 import { NextReminder } from './NextReminder';
@@ -33,9 +33,7 @@ export function PetCard({ pet }: PetCardProps): ReactNode {
   const colors = useColors();
   const now = useNow();
   const isLost = pet.status === 'lost';
-  const activeTag = usePetRecords(tagsQuery, pet.id).data?.findLast(
-    (tag) => tag.state === 'active',
-  );
+  const activeTag = useActiveTags(pet.id)?.at(-1);
   const latestScan = findLatestScanWhileLost(usePagedList(scansQuery).data ?? [], pet);
 
   function getMainAction(): ComponentProps<typeof Button> {

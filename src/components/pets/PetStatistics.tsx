@@ -6,10 +6,9 @@ import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/layout';
 import { RADII, SPACING } from '@/design/tokens';
 import { useColors } from '@/design/useColors';
-import { useLatestWeight } from '@/hooks/usePetSummaries';
+import { useActiveTags, useLatestWeight } from '@/hooks/usePetSummaries';
 import { usePetRecords } from '@/hooks/useServerData';
 import { chipsQuery } from '@/services/chips';
-import { tagsQuery } from '@/services/tags';
 
 interface PetStatisticsProps {
   petId: string;
@@ -18,7 +17,7 @@ interface PetStatisticsProps {
 export function PetStatistics({ petId }: PetStatisticsProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const activeTags = usePetRecords(tagsQuery, petId).data?.filter((tag) => tag.state === 'active');
+  const activeTags = useActiveTags(petId);
   const chips = usePetRecords(chipsQuery, petId).data;
   const latestWeight = useLatestWeight(petId);
   const statistics = [

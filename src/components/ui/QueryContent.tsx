@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { hasErrorCode } from '@/domain/errors';
-import type { QueryState } from '@/query/queryTypes';
+import { hasDisplayableData, type QueryState } from '@/query/queryTypes';
 
 import { ErrorState } from './ErrorState';
 import { ScrollContent } from './ScrollContent';
@@ -15,14 +14,13 @@ interface QueryContentProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** Shows a query's data, or else its error or a skeleton. Cached data outlasts a failed refetch. */
+/** Shows a query's data, or else its error or a skeleton. */
 export function QueryContent<Data>({
   query,
   skeletonHeights = ROW_SKELETON_HEIGHTS,
   children,
 }: QueryContentProps<Data>): ReactNode {
-  if (query.data !== undefined && !hasErrorCode(query.error, 'not_found'))
-    return children(query.data);
+  if (hasDisplayableData(query)) return children(query.data);
   if (!query.error) return <Skeleton heights={skeletonHeights} />;
   return (
     <ScrollContent>
