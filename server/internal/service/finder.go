@@ -94,9 +94,8 @@ func (s *Service) SubmitFinderForm(
 func (s *Service) runFinderAction(
 	ctx context.Context, target model.ScanTarget, finder Finder, run func(tx *transaction, owner model.Recipient) error,
 ) error {
-	limitErr := s.Limiter.CheckLimit(ctx, finderActionsPerPetAndIP, buildPetLimitKey(target, finder))
-	if model.HasCode(limitErr, model.CodeRateLimited) {
-		return limitErr
+	if err := s.checkPublicLimit(ctx, finderActionsPerPetAndIP, buildPetLimitKey(target, finder)); err != nil {
+		return err
 	}
 	return s.runTransaction(ctx, func(tx *transaction) error {
 		owner, err := tx.LockPetAndGetOwner(ctx, target.Pet.ID)

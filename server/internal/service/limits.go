@@ -1,6 +1,11 @@
 package service
 
-import "pawhail/server/internal/ratelimit"
+import (
+	"context"
+
+	"pawhail/server/internal/model"
+	"pawhail/server/internal/ratelimit"
+)
 
 // docs/api.md lists these limits.
 var (
@@ -18,3 +23,12 @@ var (
 	messagesPerUser          = ratelimit.Limit{Name: "messages_per_user", Burst: 60, PerHour: 600}
 	reportsPerUser           = ratelimit.Limit{Name: "reports_per_user", Burst: 20, PerHour: 20}
 )
+
+// checkPublicLimit returns a CodeRateLimited error or nil. It drops any other error, so that public
+// pages stay available while Redis is down.
+func (s *Service) checkPublicLimit(ctx context.Context, limit ratelimit.Limit, key string) error {
+	if err := s.Limiter.CheckLimit(ctx, limit, key); model.HasCode(err, model.CodeRateLimited) {
+		return err
+	}
+	return nil
+}

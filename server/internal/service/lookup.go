@@ -15,8 +15,7 @@ func (s *Service) ResolveCode(ctx context.Context, input, clientIP string) (mode
 	if err == nil && target.Source == model.SourceTag {
 		return target, nil
 	}
-	// Public pages stay available while Redis is down, so only a refusal counts.
-	if limitErr := s.Limiter.CheckLimit(ctx, lookupsPerIP, clientIP); model.HasCode(limitErr, model.CodeRateLimited) {
+	if limitErr := s.checkPublicLimit(ctx, lookupsPerIP, clientIP); limitErr != nil {
 		return model.ScanTarget{}, limitErr
 	}
 	return target, err
